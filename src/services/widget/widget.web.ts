@@ -1,0 +1,6 @@
+import type { Widget } from './types';
+
+/** A browser has no home screen. */
+export function createWidget(): Widget {
+  return { show: async () => undefined };
+}
