@@ -1,0 +1,1 @@
+export { createLocalArchiver as createArchiver } from './localArchiver';
