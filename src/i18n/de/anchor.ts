@@ -1,0 +1,3 @@
+import type { anchorEn } from '../en/anchor';
+
+export const anchorDe: typeof anchorEn = {};

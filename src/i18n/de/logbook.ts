@@ -1,0 +1,3 @@
+import type { logbookEn } from '../en/logbook';
+
+export const logbookDe: typeof logbookEn = {};

@@ -1,0 +1,3 @@
+import type { printEn } from '../en/print';
+
+export const printDe: typeof printEn = {};

@@ -1,0 +1,3 @@
+import type { scheduleEn } from '../en/schedule';
+
+export const scheduleDe: typeof scheduleEn = {};

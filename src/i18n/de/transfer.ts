@@ -1,0 +1,3 @@
+import type { transferEn } from '../en/transfer';
+
+export const transferDe: typeof transferEn = {};

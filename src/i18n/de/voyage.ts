@@ -1,0 +1,3 @@
+import type { voyageEn } from '../en/voyage';
+
+export const voyageDe: typeof voyageEn = {};

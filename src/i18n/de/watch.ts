@@ -1,0 +1,3 @@
+import type { watchEn } from '../en/watch';
+
+export const watchDe: typeof watchEn = {};

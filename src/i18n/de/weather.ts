@@ -1,0 +1,3 @@
+import type { weatherEn } from '../en/weather';
+
+export const weatherDe: typeof weatherEn = {};

@@ -1,0 +1,3 @@
+import type { widgetEn } from '../en/widget';
+
+export const widgetDe: typeof widgetEn = {};

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../theme/metrics';
+import type { ColourName } from '../theme/palettes';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Pill } from './Pill';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
+
+type Props = {
+  label: string;
+  hint?: string;
+  icon?: IconName;
+  /** Stands in the icon's place. */
+  lead?: ReactNode;
+  badge?: string;
+  color?: ColourName;
+  onPress: () => unknown;
+};
+
+export function MenuRow({ label, hint, icon, lead, badge, color, onPress }: Props) {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {icon ? <Icon name={icon} color={color ?? 'accent'} /> : lead}
+      <Column gap="none" grow>
+        <Txt face="strong" color={color}>
+          {label}
+        </Txt>
+        {hint ? (
+          <Txt face="caption" color="quiet">
+            {hint}
+          </Txt>
+        ) : null}
+      </Column>
+      {badge ? <Pill label={badge} tone="info" /> : null}
+      <Icon name="chevron-right" color="quiet" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: space.md } });

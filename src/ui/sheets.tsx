@@ -1,0 +1,55 @@
+import { createContext, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+type OpenSheet = { key: number; content: ReactNode; dismiss: () => void };
+
+const useOpenSheets = create<OpenSheet[]>(() => []);
+let lastKey = 0;
+
+/** Closes the sheet that a component is in, with no answer. */
+export const DismissScope = createContext<() => void>(() => undefined);
+
+/**
+ * Shows a `Sheet` and resolves when it closes: with what was passed to `close`, or undefined if it was dismissed.
+ * The content is rendered once, so it keeps its own state and reads the stores itself.
+ */
+export function presentSheet<Answer = void>(
+  render: (close: (answer?: Answer) => void) => ReactNode,
+): Promise<Answer | undefined> {
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const key = ++lastKey;
+    const close = (answer?: Answer) => {
+      useOpenSheets.setState((sheets) => sheets.filter((sheet) => sheet.key !== key), true);
+      resolve(answer);
+    };
+    useOpenSheets.setState((sheets) => [...sheets, { key, content: render(close), dismiss: () => close() }], true);
+  });
+}
+
+/** Keeps what lies under an overlay from screen readers and from the Tab key. */
+export function Covered({ when, children }: { when: boolean; children: ReactNode }) {
+  return (
+    <View style={StyleSheet.absoluteFill} aria-hidden={when} {...(when && { inert: true })}>
+      {children}
+    </View>
+  );
+}
+
+/** Draws sheets in the tree and not as native modals, so that the anchor alarm can always come out on top. */
+export function SheetStage({ children }: { children: ReactNode }) {
+  const sheets = useOpenSheets();
+  return (
+    <View style={styles.fill}>
+      <Covered when={sheets.length > 0}>{children}</Covered>
+      {sheets.map(({ key, content, dismiss }, index) => (
+        <Covered key={key} when={index < sheets.length - 1}>
+          <DismissScope value={dismiss}>{content}</DismissScope>
+        </Covered>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
