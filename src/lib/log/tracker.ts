@@ -100,7 +100,9 @@ function disproves(fix: Fix, last: Place, before: Place): boolean {
   if (onwardM <= slackM(last, fix) || !reachable(before, fix)) return false;
   const outAndBack = metresBetween(before.point, last.point) + onwardM > DETOUR * metresBetween(before.point, fix);
   if (!reachable(last, fix) && heardOnce(last)) return true;
-  return last.sudden && outAndBack && isSudden(last.heard, fix, before.speedKn);
+  // After a silence in the berth, even a far fix does not look sudden.
+  const suspect = last.sudden || (heardOnce(last) && before.speedKn === 0);
+  return suspect && outAndBack && isSudden(last.heard, fix, before.speedKn);
 }
 
 /** Takes one fix into the track. Feed it real fixes in time order. */
