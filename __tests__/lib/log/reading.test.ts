@@ -101,7 +101,7 @@ describe('export', () => {
   test('GPX escapes text, and breaks the track at a gap', () => {
     const track = trackOf(sail([[90, 6, 120]]).filter((_, index) => index < 10 || index > 40));
     const entries = [entryAt(south, { note: '</desc> & \u0007⛵🐬' }), blankEntry('watchChange', minutes(60))];
-    const gpx = gpxOf({ entries, track }, { title: 'A <b>', nameOf: () => 'n', describe: (entry) => entry.note });
+    const gpx = gpxOf({ entries, track }, { title: 'A <b>', nameOf: () => 'n', describe: (entry) => entry.note ?? '' });
     expect(gpx.match(/<wpt .*/g)).toEqual([
       '<wpt lat="-17.000000" lon="-180.000000"><time>2027-06-01T10:00:00.000Z</time><name>n</name>' +
         '<desc>&#60;/desc&#62; &#38; ⛵🐬</desc><type>watchChange</type></wpt>',

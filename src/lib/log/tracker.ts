@@ -7,6 +7,8 @@ import { canSail, metresAt, trackPoint, trackPointSchema, type TrackPoint } from
 
 /** Wandering GPS and a swing at anchor stay within this, so a move must be longer to count. */
 export const STEP_M = 100;
+/** A boat that keeps moving is followed more closely, or short tacks would lose their corners. */
+const SHORT_STEP = { metres: 25, withinMs: 30 * SECOND_MS };
 /** A way round that is this many times the direct way is a trip out and back. */
 export const DETOUR = 2;
 const POINT_SPACING_MS = 110 * SECOND_MS;
@@ -41,7 +43,7 @@ export type Tracker = z.infer<typeof trackerSchema>;
 /** Changes to the stored track, by time. Null takes a point out again. */
 export type TrackEdits = Map<number, TrackPoint | null>;
 
-const slackM = (place: Place, fix: Fix) => STEP_M + place.accuracyM + (fix.accuracyM ?? 0);
+const slackM = (place: Place, fix: Fix, stepM = STEP_M) => stepM + place.accuracyM + (fix.accuracyM ?? 0);
 const reachable = (place: Place, fix: Fix) => canSail(place.heard, fix, slackM(place, fix));
 
 function isSudden(from: Fix, to: Fix, speedKn: number): boolean {
@@ -64,7 +66,8 @@ function stillThere(place: Place, edits: TrackEdits): Place {
 
 function advance({ last, before }: Tracker, fix: Fix, edits: TrackEdits): Tracker {
   const movedM = metresBetween(last.point, fix);
-  if (movedM <= slackM(last, fix)) {
+  const underWay = last.point.runM > 0 && !last.sudden && fix.at - last.point.at <= SHORT_STEP.withinMs;
+  if (movedM <= slackM(last, fix, underWay ? SHORT_STEP.metres : STEP_M)) {
     const place = { ...last, heard: fix };
     const due = fix.at - last.point.at >= RESTING_POINT_MS;
     return { last: due ? stillThere(place, edits) : place, before: due ? null : before, doubt: null };
