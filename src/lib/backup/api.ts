@@ -18,7 +18,7 @@ export type StoredBackup = z.infer<typeof storedBackupSchema>;
 
 export const purchaseProofSchema = z.object({
   platform: z.enum(['ios', 'android', 'local']),
-  token: z.string().min(1).max(4096),
+  token: z.string().regex(/^[ -~]{1,4096}$/),
 });
 export type PurchaseProof = z.infer<typeof purchaseProofSchema>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { NAME_HEADER, REJECTIONS, storedBackupSchema, verdictSchema, type Rejection } from '../../lib/backup/api';
+import { MAX_ARCHIVE_BYTES } from '../../lib/backup/limits';
 import { MINUTE_MS } from '../../lib/time/spans';
 import { CALL_TIMEOUT_MS, type Answer, type Backend, type BackendProblem } from './types';
 
@@ -59,14 +60,17 @@ export function createBackend({ baseUrl = '' }: { baseUrl: string | undefined })
 
   return {
     isSetUp,
-    putBackup: (installId, { id, name, archive }) =>
-      call(installId, `/backups/${id}`, {
+    async putBackup(installId, { id, name, archive }) {
+      // The server hangs up on such an upload, which would look like a lost connection.
+      if (archive.length > MAX_ARCHIVE_BYTES) return { ok: false, problem: 'archiveTooLarge' };
+      return call(installId, `/backups/${id}`, {
         method: 'PUT',
         // Half an emoji, left by a name that was cut short, would make the encoder throw.
         headers: { 'content-type': 'application/zip', [NAME_HEADER]: encodeURIComponent(name.replace(/\p{Cs}/gu, '')) },
         body: archive,
         read: json(storedBackupSchema),
-      }),
+      });
+    },
     listBackups: (installId) => call(installId, '/backups', { read: json(z.array(storedBackupSchema)) }),
     getBackup: (installId, id) =>
       call(installId, `/backups/${id}`, {
