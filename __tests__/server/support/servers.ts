@@ -48,7 +48,7 @@ if (hasPostgres) DATABASES.push(['PostgreSQL', freshPostgres]);
 
 /** Rejects with the command's output if it ends before it listens. */
 export async function startServer(settings: Settings, cwd = freshFolder()) {
-  const child = spawn(process.execPath, [COMMAND], { cwd, env: { PORT: '0', ...settings } as NodeJS.ProcessEnv });
+  const child = spawn(process.execPath, [COMMAND], { cwd, env: { NODE_ENV: 'production', PORT: '0', ...settings } });
   const ended = once(child, 'close');
   const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> => {
     child.kill(signal);
