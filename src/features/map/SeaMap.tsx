@@ -1,18 +1,70 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Position } from '../../lib/geo/position';
-import type { Overlay } from '../../lib/map/overlay';
+import { factsText } from '../../i18n/listWords';
+import { t } from '../../i18n/translate';
+import type { MapSize } from '../../lib/map/view';
+import { corner, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Layout';
+import { Txt } from '../../ui/Txt';
+import { Bulkhead } from '../crashes/Bulkhead';
+import type { LiveMapProps } from './LiveMap';
 
-type Props = {
-  overlay: Overlay;
-  label: string;
-  locked?: boolean;
-  onMarkerPress?: (id: string) => void;
-  onPositionPress?: (position: Position) => void;
+type Props = LiveMapProps & {
+  /** Must give a height or an aspect ratio. */
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
 
-export function SeaMap({ label, style, testID }: Props) {
-  return <View accessible role="img" aria-label={label} style={style} testID={testID} />;
+/** The route map and the anchor radar. Whatever goes wrong inside stays inside its frame. */
+export function SeaMap({ style, testID, ...map }: Props) {
+  const { colors } = useTheme();
+  const [code, setCode] = useState<typeof import('./LiveMap')>();
+  const [size, setSize] = useState<MapSize>();
+  const [failed, setFailed] = useState(false);
+
+  const fail = useCallback((error: unknown) => {
+    console.log(error);
+    setFailed(true);
+  }, []);
+
+  useEffect(() => {
+    if (!failed) import('./LiveMap').then(setCode, fail);
+  }, [failed, fail]);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden tab measures nothing.
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
+
+  return (
+    <View testID={testID} style={[styles.frame, { backgroundColor: colors.card, borderColor: colors.outline }, style]}>
+      {failed ? (
+        <Column grow role="status" style={styles.failure}>
+          <Txt color="quiet" center>
+            {t('map.failed')}
+          </Txt>
+          <Button look="secondary" label={t('common.retry')} onPress={() => setFailed(false)} />
+        </Column>
+      ) : (
+        <>
+          <View testID="map-area" onLayout={measure} style={[styles.area, { backgroundColor: colors.sea }]}>
+            <Bulkhead onError={fail}>{code && size && <code.LiveMap {...map} size={size} onFail={fail} />}</Bulkhead>
+          </View>
+          <Txt face="tiny" color="quiet" center style={styles.credit}>
+            {factsText(t('map.notAChart'), t('map.credit'))}
+          </Txt>
+        </>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: corner.card, borderWidth: 1, overflow: 'hidden' },
+  area: { flex: 1, overflow: 'hidden' },
+  credit: { flexShrink: 0, padding: space.xs },
+  failure: { alignItems: 'center', justifyContent: 'center', padding: space.md },
+});
