@@ -17,8 +17,7 @@ const NULL_IS_ZERO = 'JavaScript reads null as 0 here. Only the type checker nee
 
 /** Mutants that behave exactly as the original does, each with the reason. */
 const EQUIVALENT: Record<string, string> = {
-  'accuracyM === null || (accuracyM >= 0 && accuracyM <= WORST_ACCURACY_M) -> (accuracyM >= 0 && accuracyM <= WORST_ACCURACY_M)':
-    NULL_IS_ZERO,
+  'fix.accuracyM ?? GOOD_ACCURACY_M -> fix.accuracyM': NULL_IS_ZERO,
   'fix.accuracyM ?? 0 -> fix.accuracyM': NULL_IS_ZERO,
   'quietUntil(watch) ?? now -> quietUntil(watch)': NULL_IS_ZERO,
   'run !== null && trusted !== null -> run !== null': 'The first fix is always trusted, so no run exists without one.',
