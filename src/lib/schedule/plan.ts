@@ -114,6 +114,8 @@ export const planHeadSchema = z.object({
   absences: z.array(absenceSchema),
   /** Kept until their time has passed, so that the schedule can say which they were. */
   lostEdits: z.array(lostEditSchema),
+  /** Stretches of the past whose watches could not be read from storage. */
+  holes: z.array(z.object({ startAt: instantSchema, endAt: instantSchema })),
   /** The newest is last. */
   undo: z.array(undoStepSchema),
 });
@@ -129,5 +131,6 @@ export const emptyPlan = (): Plan => ({
   generated: false,
   absences: [],
   lostEdits: [],
+  holes: [],
   undo: [],
 });

@@ -1,0 +1,88 @@
+import { HOUR_MS, MINUTE_MS } from '../time/spans';
+import type { VoyageSetup } from '../voyage/voyage';
+import type { Roster, WatchSlot } from './plan';
+
+/** Someone's account with the crew. Those who join or return are credited with what they missed. */
+export type Hand = {
+  id: string;
+  /** The place in the list. */
+  place: number;
+  deckMs: number;
+  nightMs: number;
+  /** When their last watch ended, or 0. */
+  offAt: number;
+};
+
+/** All that the planner knows of the past. It is read from the watches alone, so no restart can change it. */
+export type Ledger = {
+  /** The length of a full watch. */
+  turnMs: number;
+  accounts: Map<string, Hand>;
+  roster: Roster | undefined;
+  /** The accounts of those on the roster. */
+  hands: Hand[];
+};
+
+const NIGHT_STEP_MS = 15 * MINUTE_MS;
+const LONGEST_BLOCK_HOURS = 6;
+
+export const fullWatchMs = ({ system, watchHours }: VoyageSetup): number =>
+  (system === 'fixed' ? LONGEST_BLOCK_HOURS : watchHours) * HOUR_MS;
+
+export function handOf(ledger: Ledger, id: string): Hand {
+  let hand = ledger.accounts.get(id);
+  if (!hand) {
+    hand = { id, place: 0, deckMs: 0, nightMs: 0, offAt: 0 };
+    ledger.accounts.set(id, hand);
+  }
+  return hand;
+}
+
+/** Where a newcomer starts: with those who are next in line, but not with one who is more than a turn behind. */
+export function levelAmong(totals: number[], turn: number): number {
+  const sorted = [...totals].sort((a, b) => a - b);
+  return Math.max(sorted[0] ?? 0, (sorted[sorted.length >> 1] ?? 0) - turn);
+}
+
+export function enterRoster(ledger: Ledger, roster: Roster): void {
+  const before = ledger.hands;
+  const after = roster.memberIds.map((id) => handOf(ledger, id));
+  const totals = before.map((hand) => hand.deckMs);
+  const level = levelAmong(totals, ledger.turnMs);
+  // Off the roster, night hours are kept as the distance from the crew's mean.
+  const nightsMs = before.reduce((sum, hand) => sum + hand.nightMs, 0);
+  const meanNightMs = Math.round(nightsMs / (before.length || 1) / NIGHT_STEP_MS) * NIGHT_STEP_MS;
+  for (const hand of before) hand.nightMs -= meanNightMs;
+  after.forEach((hand, place) => {
+    hand.place = place;
+    hand.nightMs += meanNightMs;
+    if (!before.includes(hand)) hand.deckMs = Math.max(hand.deckMs, level);
+  });
+  ledger.roster = roster;
+  ledger.hands = after;
+}
+
+/** Counts a watch. Its roster, if it brings one, has been entered before. */
+export function enterWatch(ledger: Ledger, slot: WatchSlot): void {
+  for (const id of slot.memberIds) {
+    const hand = handOf(ledger, id);
+    hand.deckMs += slot.endAt - slot.startAt;
+    hand.nightMs += slot.nightMs;
+    hand.offAt = slot.endAt;
+  }
+}
+
+export function ledgerAfter(setup: VoyageSetup, slots: readonly WatchSlot[]): Ledger {
+  const ledger: Ledger = { turnMs: fullWatchMs(setup), accounts: new Map(), roster: undefined, hands: [] };
+  for (const slot of slots) {
+    if (slot.roster) enterRoster(ledger, slot.roster);
+    enterWatch(ledger, slot);
+  }
+  return ledger;
+}
+
+/** Between the most and the least that anyone on the roster has. */
+export function spreadMs({ hands }: Ledger, of: 'deckMs' | 'nightMs'): number {
+  const totals = hands.map((hand) => hand[of]);
+  return totals.length === 0 ? 0 : Math.max(...totals) - Math.min(...totals);
+}

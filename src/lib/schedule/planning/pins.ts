@@ -1,0 +1,67 @@
+import { HOUR_MS } from '../../time/spans';
+import type { VoyageSetup } from '../../voyage/voyage';
+import type { LostEdit } from '../change';
+import { lengthMs } from '../lookup';
+import type { WatchSlot } from '../plan';
+import { halves, type Opening } from './openings';
+
+function lose(slot: WatchSlot, memberIds: string[], cause: LostEdit['cause']): LostEdit {
+  return { duty: 'watch', startAt: slot.startAt, endAt: slot.endAt, memberIds, cause };
+}
+
+/** A dog watch that was set by hand keeps its watch split. */
+function splitAtDogs(voyage: VoyageSetup, openings: Opening[], edited: WatchSlot[]): Opening[] {
+  const watchMs = voyage.watchHours * HOUR_MS;
+  const dogs = edited.filter((slot) => slot.dog && lengthMs(slot) === watchMs / 2);
+  if (voyage.system === 'fixed' || dogs.length === 0) return openings;
+  const splitAt = new Set(dogs.map((slot) => (slot.dog === 1 ? slot.startAt : slot.endAt - watchMs)));
+  return openings.flatMap((opening) =>
+    splitAt.has(opening.startAt) && lengthMs(opening) === watchMs ? halves(voyage.timeZone, opening) : opening,
+  );
+}
+
+/** Carries the watches that were set by hand over to new openings, and names those that do not fit. */
+export function pinHandEdits(voyage: VoyageSetup, laidOut: Opening[], edited: WatchSlot[]) {
+  const lost: LostEdit[] = [];
+  const openings = splitAtDogs(voyage, laidOut, edited);
+  let next = 0;
+  for (const slot of edited) {
+    while (next < openings.length && openings[next]!.startAt < slot.startAt) next++;
+    const opening = openings[next];
+    const placed = slot.memberIds.filter((_, index) => slot.why[index] === 'byHand');
+    const overfull = voyage.system === 'rotation' && slot.memberIds.length > voyage.watchSize;
+    if (opening?.startAt !== slot.startAt || overfull) {
+      lost.push(lose(slot, placed, 'layout'));
+      continue;
+    }
+    const gone = placed.filter((id) => !opening.handIds.includes(id));
+    if (gone.length > 0) lost.push(lose(slot, gone, 'unavailable'));
+    if (gone.length === placed.length) continue;
+    const memberIds = slot.memberIds.filter((id) => opening.handIds.includes(id));
+    opening.pin = { memberIds, why: memberIds.map((id) => slot.why[slot.memberIds.indexOf(id)] ?? 'byHand') };
+  }
+  return { openings, lost };
+}
+
+/**
+ * A turn set by hand counts from a lap before it, and so takes the place of its owner's ordinary turn.
+ * Gives, for each index, whose turn starts to count there and the index of that turn.
+ */
+export function bookAhead(
+  count: number,
+  pinnedAt: (index: number) => readonly string[] | undefined,
+  lapAt: (index: number) => number,
+): Map<number, { id: string; index: number }[]> {
+  const bookings = new Map<number, { id: string; index: number }[]>();
+  const bookedFrom = new Map<string, number>();
+  for (let index = count - 1; index >= 0; index--) {
+    const ids = pinnedAt(index);
+    if (!ids) continue;
+    for (const id of ids) {
+      const from = Math.max(0, Math.min(index + 1, bookedFrom.get(id) ?? Infinity) - lapAt(index));
+      bookedFrom.set(id, from);
+      bookings.set(from, [...(bookings.get(from) ?? []), { id, index }]);
+    }
+  }
+  return bookings;
+}

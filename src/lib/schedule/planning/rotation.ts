@@ -1,0 +1,81 @@
+import type { Work } from '../../async/work';
+import { enterRoster, enterWatch, handOf, type Hand, type Ledger } from '../ledger';
+import { lengthMs } from '../lookup';
+import type { Reason, Roster, WatchSlot } from '../plan';
+import { PAUSE_EVERY, type Opening } from './openings';
+import { bookAhead } from './pins';
+import { firstIn, inTurn, restedFirst } from './ranking';
+import { filled, holds } from './slots';
+
+/** An opening, with what the watches set by hand after it ask of it. */
+export type Turn = {
+  opening: Opening;
+  /** Hours set by hand that count from here on. */
+  booked: { id: string; ms: number }[];
+  /** Who is set by hand for the next watch. */
+  nextIds: string[] | undefined;
+};
+
+const NONE: Turn['booked'] = [];
+
+export function turnsOf(openings: Opening[], watchSize: number): Turn[] {
+  const lapAt = (index: number) => Math.ceil(openings[index]!.handIds.length / watchSize);
+  const bookings = bookAhead(openings.length, (index) => openings[index]!.pin?.memberIds, lapAt);
+  return openings.map((opening, at) => ({
+    opening,
+    booked: bookings.get(at)?.map(({ id, index }) => ({ id, ms: lengthMs(openings[index]!) })) ?? NONE,
+    nextIds: openings[at + 1]?.pin?.memberIds,
+  }));
+}
+
+/** Brings the ledger up to the start of a turn, and gives the roster if it changes there. */
+export function openTurn(ledger: Ledger, { opening, booked }: Turn, watchSize: number): Roster | undefined {
+  const roster =
+    holds(ledger.roster, opening, watchSize) && !ledger.roster.groups
+      ? undefined
+      : { memberIds: opening.handIds, watchSize };
+  if (roster) enterRoster(ledger, roster);
+  for (const { id, ms } of booked) handOf(ledger, id).deckMs += ms;
+  return roster;
+}
+
+/** What set someone before the first in line of those who stay below. */
+function reasonOver(hand: Hand, below: Hand | undefined): Reason {
+  if (!below) return 'allHands';
+  if (inTurn(hand, below) > 0) return 'rested';
+  if (hand.deckMs < below.deckMs) return 'fewestHours';
+  return hand.offAt < below.offAt ? 'longestRest' : 'listOrder';
+}
+
+/** Whom the plain rule calls, besides those who are set by hand, and why. */
+export function callInTurn(ledger: Ledger, { opening, nextIds }: Turn, watchSize: number) {
+  const { pin, startAt } = opening;
+  const free = pin ? ledger.hands.filter((hand) => !pin.memberIds.includes(hand.id)) : ledger.hands;
+  const called = firstIn(free, restedFirst(inTurn, startAt, nextIds), watchSize - (pin?.memberIds.length ?? 0));
+  const below = firstIn(free, inTurn, called.length + 1).find((hand) => !called.includes(hand));
+  return { memberIds: called.map((hand) => hand.id), why: called.map((hand) => reasonOver(hand, below)) };
+}
+
+export type Call = ReturnType<typeof callInTurn>;
+
+export function closeTurn(ledger: Ledger, opening: Opening, call: Call, roster: Roster | undefined): WatchSlot {
+  const { pin } = opening;
+  const slot = pin
+    ? filled(opening, [...pin.memberIds, ...call.memberIds], [...pin.why, ...call.why], roster)
+    : filled(opening, call.memberIds, call.why, roster);
+  enterWatch(ledger, slot);
+  // Their hours were booked ahead.
+  if (pin) for (const id of pin.memberIds) handOf(ledger, id).deckMs -= lengthMs(opening);
+  return slot;
+}
+
+/** The fair rotation. */
+export function* rotate(ledger: Ledger, turns: Turn[], watchSize: number): Work<WatchSlot[]> {
+  const slots: WatchSlot[] = [];
+  for (const turn of turns) {
+    const roster = openTurn(ledger, turn, watchSize);
+    slots.push(closeTurn(ledger, turn.opening, callInTurn(ledger, turn, watchSize), roster));
+    if (slots.length % PAUSE_EVERY === 0) yield slots.length / turns.length;
+  }
+  return slots;
+}
