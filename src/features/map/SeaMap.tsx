@@ -11,6 +11,7 @@ import { Column } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
 import { Bulkhead } from '../crashes/Bulkhead';
 import type { LiveMapProps } from './LiveMap';
+import { loadLiveMap } from './loadLiveMap';
 
 type Props = LiveMapProps & {
   /** Must give a height or an aspect ratio. */
@@ -31,7 +32,7 @@ export function SeaMap({ style, testID, ...map }: Props) {
   }, []);
 
   useEffect(() => {
-    if (!failed) import('./LiveMap').then(setCode, fail);
+    if (!failed) loadLiveMap().then(setCode, fail);
   }, [failed, fail]);
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {

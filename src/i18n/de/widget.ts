@@ -1,3 +1,10 @@
 import type { widgetEn } from '../en/widget';
 
-export const widgetDe: typeof widgetEn = {};
+export const widgetDe: typeof widgetEn = {
+  changeIn: 'Wachwechsel in',
+  nextWatch: 'Nächste Wache',
+  noVoyage: 'Kein aktiver Törn',
+  onWatch: 'Auf Wache',
+  openApp: 'Öffne die App für die nächsten Wachen',
+  startsIn: 'Beginnt in',
+};

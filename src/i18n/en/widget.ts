@@ -1,1 +1,8 @@
-export const widgetEn = {};
+export const widgetEn = {
+  changeIn: 'Next change in',
+  nextWatch: 'Next watch',
+  noVoyage: 'No active voyage',
+  onWatch: 'On watch',
+  openApp: 'Open the app for the next watches',
+  startsIn: 'Starts in',
+};

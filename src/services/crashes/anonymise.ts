@@ -43,12 +43,12 @@ function withoutMessage({ type, value = '', mechanism, stacktrace }: Exception, 
 export function anonymise(event: ErrorEvent, error: unknown): ErrorEvent | null {
   const exception = event.exception?.values?.at(-1);
   if (!exception) return null;
-  const { event_id, timestamp, platform, level, release, environment, contexts } = event;
+  const { event_id, timestamp, level, release, environment, contexts } = event;
   return {
     type: undefined,
     event_id,
     timestamp,
-    platform,
+    platform: 'javascript',
     level,
     release,
     environment,

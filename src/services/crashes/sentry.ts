@@ -1,14 +1,18 @@
-import { captureException, init } from '@sentry/react-native';
+import {
+  browserGlobalHandlersIntegration,
+  captureException,
+  dedupeIntegration,
+  init,
+  reactNativeErrorHandlersIntegration,
+} from '@sentry/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { anonymise } from './anonymise';
 
-/** These catch what nobody caught, on a phone and in a browser. The others collect things. */
-const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe'];
-
 /** Returns the function that reports an error. */
 export function startSentry(dsn: string): (error: unknown) => void {
+  const catchUncaught = Platform.OS === 'web' ? browserGlobalHandlersIntegration : reactNativeErrorHandlersIntegration;
   init({
     dsn,
     release: `crew-watch@${Constants.expoConfig?.version}`,
@@ -16,11 +20,11 @@ export function startSentry(dsn: string): (error: unknown) => void {
     // The native SDKs send their own events past beforeSend, with an install id, and keep them while offline.
     enableNative: false,
     enableNativeNagger: false,
-    integrations: (all) => all.filter(({ name }) => INTEGRATIONS.includes(name)),
+    defaultIntegrations: [catchUncaught(), dedupeIntegration()],
     maxBreadcrumbs: 0,
     sendClientReports: false,
     transportOptions: { fetchOptions: { referrerPolicy: 'no-referrer' } },
     beforeSend: (event, hint) => anonymise(event, hint.originalException),
   });
-  return captureException;
+  return (error) => void captureException(error);
 }
