@@ -1,3 +1,5 @@
+import { membersOf } from '../lib/voyage/names';
+import type { CrewMember } from '../lib/voyage/voyage';
 import { t } from './translate';
 
 /** "Anna, Ben and Cleo". */
@@ -9,4 +11,8 @@ export function listText(items: readonly string[]): string {
 /** A line of facts joined by middle dots. */
 export function factsText(...facts: (string | false | null | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
+}
+
+export function namesText(crew: readonly CrewMember[], ids: readonly string[]): string {
+  return listText(membersOf(crew, ids).map((member) => member.label));
 }

@@ -1,1 +1,34 @@
-export const watchEn = {};
+export const watchEn = {
+onWatch: "On watch",
+next: "Next watch",
+you: "You",
+galleyToday: "Galley today: %{name}",
+bosunToday: "Bosun: %{name}",
+keepScreenOn: "Keep the screen on",
+until: {
+myWatch: "Your watch in",
+myRest: "Your rest in",
+change: "Next change in",
+firstWatch: "First watch in",
+end: "Last watch ends in",
+},
+alert: {
+change: "%{names} on watch at %{time}",
+myWatch: "Your watch starts at %{time}",
+myRest: "Your watch ends at %{time}",
+on: "On deck %{span}: %{names}.",
+off: "Going off: %{names}.",
+openApp: "This is the last alert. Open the app to get the next ones.",
+testTitle: "Test alert",
+testBody: "This is how a watch alert sounds.",
+},
+banner: {
+off: "Watch alerts are off",
+offHint: "Notifications are not allowed, so nobody will be woken.",
+allow: "Allow notifications",
+late: "Alerts can be an hour late",
+lateHint: "Allow “Alarms & reminders” for Crew Watch.",
+failed: "Some alerts could not be set",
+failedHint: "Set an alarm clock until this message has gone.",
+},
+};

@@ -1,0 +1,31 @@
+import type { VoyageRecord } from '../schedule/plan';
+import { MINUTE_MS } from '../time/spans';
+import { watchCalls, type WatchCall } from './calls';
+
+/** iOS keeps 64 notifications. The anchor watch has three of the rest, and the test alert one. */
+const MOST_ALERTS = 60;
+export const ALERT_PREFIX = 'watch-';
+
+/** `last`: no alert follows unless the app runs again. */
+export type WantedAlert = WatchCall & { id: string; at: number; last: boolean };
+
+/** `pendingAt` holds the time of each alert that the system has not sounded yet, by id. */
+export function wantedAlerts(
+  record: VoyageRecord,
+  leadMin: number,
+  pendingAt: ReadonlyMap<string, number>,
+  now: number,
+): WantedAlert[] {
+  const alerts: WantedAlert[] = [];
+  for (const call of watchCalls(record, now)) {
+    const id = `${ALERT_PREFIX}${call.slot.startAt}`;
+    const due = call.slot.startAt - leadMin * MINUTE_MS;
+    // One that is overdue but has not sounded stays: the system may be late, or the lead time was just raised.
+    const at = due > now ? due : pendingAt.get(id);
+    if (at !== undefined) alerts.push({ ...call, id, at, last: false });
+    if (alerts.length === MOST_ALERTS) break;
+  }
+  const final = alerts.at(-1);
+  if (final) final.last = alerts.length === MOST_ALERTS || record.voyage.endAt === null;
+  return alerts;
+}
