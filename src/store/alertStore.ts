@@ -70,7 +70,9 @@ export function createAlertStore({ services: { clock, crashes, notifier }, lifec
   const askPermission = async () => adopt(await notifier.requestPermission());
 
   voyages.onChange(sync);
-  settings.state.subscribe((now, before) => now.leadMin !== before.leadMin && lifecycle.state.getState().loaded && void sync());
+  settings.state.subscribe(
+    (now, before) => now.leadMin !== before.leadMin && lifecycle.state.getState().loaded && void sync(),
+  );
   lifecycle.state.subscribe((now, before) => now.timeZone !== before.timeZone && void sync());
   lifecycle.on('open', async () => adopt(await notifier.permission()));
   lifecycle.on('upkeep', () => (clock.now() < settled.from || clock.now() >= settled.until) && sync());

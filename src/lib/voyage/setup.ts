@@ -7,7 +7,15 @@ import { MAX_PLANNED_DAYS, MAX_TITLE_LENGTH, voyageSetupSchema, type Voyage, typ
 export function newSetup(timeZone: string, now: number, lastLeg?: Voyage): VoyageSetup {
   const habits = lastLeg
     ? voyageSetupSchema.parse(lastLeg)
-    : ({ vessel: null, system: 'rotation', watchHours: 3, watchSize: 1, bosunMode: false, skipperMode: false, shareNights: false } as const);
+    : ({
+        vessel: null,
+        system: 'rotation',
+        watchHours: 3,
+        watchSize: 1,
+        bosunMode: false,
+        skipperMode: false,
+        shareNights: false,
+      } as const);
   return { ...habits, name: '', startAt: nextFullHour(timeZone, now), endAt: null, timeZone };
 }
 

@@ -5,7 +5,16 @@ import { aboard, voyageSchema } from './voyage';
 
 /** What the list of voyages shows, without opening one. */
 export const voyageSummarySchema = voyageSchema
-  .pick({ id: true, name: true, vessel: true, startAt: true, endAt: true, endedAt: true, status: true, updatedAt: true })
+  .pick({
+    id: true,
+    name: true,
+    vessel: true,
+    startAt: true,
+    endAt: true,
+    endedAt: true,
+    status: true,
+    updatedAt: true,
+  })
   .extend({ crewCount: z.int().min(0) });
 export type VoyageSummary = z.infer<typeof voyageSummarySchema>;
 

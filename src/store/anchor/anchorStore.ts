@@ -1,5 +1,5 @@
 import type { Core } from '../core';
 
-export function createAnchorStore(_deps: Core & Record<"tracking" | "logbook", unknown>) {
+export function createAnchorStore(_deps: Core & Record<'tracking' | 'logbook', unknown>) {
   return {};
 }

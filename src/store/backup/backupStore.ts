@@ -1,5 +1,5 @@
 import type { Core } from '../core';
 
-export function createBackupStore(_deps: Core & Record<"install" | "logbook" | "transfer", unknown>) {
+export function createBackupStore(_deps: Core & Record<'install' | 'logbook' | 'transfer', unknown>) {
   return {};
 }

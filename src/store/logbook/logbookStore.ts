@@ -1,5 +1,5 @@
 import type { Core } from '../core';
 
-export function createLogbookStore(_deps: Core & Record<"tracking" | "weather", unknown>) {
+export function createLogbookStore(_deps: Core & Record<'tracking' | 'weather', unknown>) {
   return {};
 }

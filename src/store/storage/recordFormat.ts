@@ -26,7 +26,9 @@ export function decodeRecord<Value>(format: RecordFormat<Value>, text: string | 
     const { v, data } = envelopeSchema.parse(JSON.parse(text));
     if (v !== format.version) return { state: 'damaged' };
     const parsed = format.schema.safeParse(data);
-    return parsed.success ? { state: 'found', value: parsed.data } : { state: 'damaged', value: format.salvage?.(data) };
+    return parsed.success
+      ? { state: 'found', value: parsed.data }
+      : { state: 'damaged', value: format.salvage?.(data) };
   } catch {
     return { state: 'damaged' };
   }

@@ -43,7 +43,11 @@ export function createVault({ keyValue, clock }: Pick<Services, 'keyValue' | 'cl
   async function fetchRecords<Value>(keys: string[], format: RecordFormat<Value>): Promise<Reading<Value>[]> {
     if (keys.length === 0) return [];
     // One bad row fails a whole batch, so each key gets a second try of its own.
-    const alone = (key: string) => keyValue.get([key]).then(([text]) => text, () => undefined);
+    const alone = (key: string) =>
+      keyValue.get([key]).then(
+        ([text]) => text,
+        () => undefined,
+      );
     const texts = await keyValue.get(keys).catch(async () => {
       const found = [];
       for (const key of keys) found.push(await alone(key));

@@ -1,5 +1,5 @@
 import type { Core } from '../core';
 
-export function createTransferStore(_deps: Core & Record<"logbook", unknown>) {
+export function createTransferStore(_deps: Core & Record<'logbook', unknown>) {
   return {};
 }

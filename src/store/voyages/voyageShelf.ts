@@ -42,7 +42,10 @@ export function createVoyageShelf(vault: Vault, clock: Clock) {
     if (head.state !== 'found') return { reading: head.state };
     const { voyage, crew, plan, revision, chunks } = head.value;
     const listed = Object.entries(chunks).sort(([a], [b]) => (a < b ? -1 : 1));
-    const readings = await vault.readMany(listed.map((day) => chunkKey(id, ...day)), chunkFormat);
+    const readings = await vault.readMany(
+      listed.map((day) => chunkKey(id, ...day)),
+      chunkFormat,
+    );
     const found = readings.flatMap(({ value }) => value ?? []);
     const days = new Map(listed.map(([date, at], index) => [date, { revision: at, chunk: readings[index]?.value }]));
     const record = { voyage, crew, plan: { ...plan, ...joinChunks(found) } };
@@ -62,7 +65,12 @@ export function createVoyageShelf(vault: Vault, clock: Clock) {
     /** Every head that can be read, for rebuilding the list. Null if one may yet be read later. */
     async heads() {
       const keys = await vault.keys(ALL_VOYAGES);
-      const readings = keys && (await vault.readMany(keys.filter((key) => key.endsWith('/head')), headFormat));
+      const readings =
+        keys &&
+        (await vault.readMany(
+          keys.filter((key) => key.endsWith('/head')),
+          headFormat,
+        ));
       if (!readings || readings.some(({ state }) => state === 'unreadable')) return null;
       return readings.flatMap(({ value }) => value ?? []);
     },
@@ -86,7 +94,9 @@ export function createVoyageShelf(vault: Vault, clock: Clock) {
           }
           const chunks = Object.fromEntries([...days].map(([date, day]) => [date, day.revision]));
           await desk.put(chunkFormat, changed);
-          await desk.put(headFormat, [[headKey(id), { voyage, crew, plan: planHeadSchema.parse(plan), revision, chunks }]]);
+          await desk.put(headFormat, [
+            [headKey(id), { voyage, crew, plan: planHeadSchema.parse(plan), revision, chunks }],
+          ]);
           stored.set(id, { revision, days });
           const outdated = [...before.days].filter(([date, day]) => days.get(date) !== day);
           await desk.remove(outdated.map(([date, day]) => chunkKey(id, date, day.revision)));

@@ -1,5 +1,5 @@
 import type { Core } from '../core';
 
-export function createWeatherStore(_deps: Core & Record<"tracking", unknown>) {
+export function createWeatherStore(_deps: Core & Record<'tracking', unknown>) {
   return {};
 }

@@ -1,0 +1,3 @@
+export function AnchorAlarmLayer({ children }: { children: React.ReactNode }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function AnchorBadge() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LoggingStatus() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PdfButton() {
+  return null;
+}

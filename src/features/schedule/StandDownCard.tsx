@@ -1,0 +1,3 @@
+export function StandDownCard() {
+  return null;
+}

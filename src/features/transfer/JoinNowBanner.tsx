@@ -1,0 +1,3 @@
+export function JoinNowBanner() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { VoyagePage } from '../features/voyages/VoyagePage';
+
+export function ScheduleScreen() {
+  return <VoyagePage title="Schedule">{null}</VoyagePage>;
+}

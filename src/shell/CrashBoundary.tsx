@@ -1,0 +1,3 @@
+export function CrashBoundary({ children }: { children: React.ReactNode }) {
+  return children;
+}
