@@ -32,8 +32,8 @@ export type Fairness = { rows: FairnessRow[]; verdict: Verdict };
 
 export function verdictOn({ voyage, plan }: VoyageRecord): Verdict {
   const ledger = ledgerAfter(voyage, plan.slots);
-  const deckSpreadMs = spreadMs(ledger, 'deckMs');
-  const nightSpreadMs = spreadMs(ledger, 'nightMs');
+  const deckSpreadMs = spreadMs(ledger.hands, 'deckMs');
+  const nightSpreadMs = spreadMs(ledger.hands, 'nightMs');
   const figures = { deckSpreadMs, nightSpreadMs, watchMs: ledger.turnMs };
   if (deckSpreadMs > ledger.turnMs) return { code: 'unevenHours', ...figures };
   if (nightSpreadMs > ledger.turnMs) return { code: 'unevenNights', ...figures };

@@ -9,7 +9,8 @@ export type Hand = {
   place: number;
   deckMs: number;
   nightMs: number;
-  /** When their last watch ended, or 0. */
+  /** When they last came on deck and went below, or 0. */
+  onAt: number;
   offAt: number;
 };
 
@@ -32,7 +33,7 @@ export const fullWatchMs = ({ system, watchHours }: VoyageSetup): number =>
 export function handOf(ledger: Ledger, id: string): Hand {
   let hand = ledger.accounts.get(id);
   if (!hand) {
-    hand = { id, place: 0, deckMs: 0, nightMs: 0, offAt: 0 };
+    hand = { id, place: 0, deckMs: 0, nightMs: 0, onAt: 0, offAt: 0 };
     ledger.accounts.set(id, hand);
   }
   return hand;
@@ -68,6 +69,7 @@ export function enterWatch(ledger: Ledger, slot: WatchSlot): void {
     const hand = handOf(ledger, id);
     hand.deckMs += slot.endAt - slot.startAt;
     hand.nightMs += slot.nightMs;
+    if (hand.offAt !== slot.startAt) hand.onAt = slot.startAt;
     hand.offAt = slot.endAt;
   }
 }
@@ -81,8 +83,8 @@ export function ledgerAfter(setup: VoyageSetup, slots: readonly WatchSlot[]): Le
   return ledger;
 }
 
-/** Between the most and the least that anyone on the roster has. */
-export function spreadMs({ hands }: Ledger, of: 'deckMs' | 'nightMs'): number {
+/** Between the most and the least that any of them has. */
+export function spreadMs(hands: readonly Hand[], of: 'deckMs' | 'nightMs'): number {
   const totals = hands.map((hand) => hand[of]);
   return totals.length === 0 ? 0 : Math.max(...totals) - Math.min(...totals);
 }

@@ -1,0 +1,90 @@
+import { DAY_MS, HOUR_MS } from '../../../time/spans';
+import { hourIn, utcOffsetMs } from '../../../time/zone';
+import type { VoyageSetup } from '../../../voyage/voyage';
+import { sameIds } from '../../eligibility';
+import { lengthMs, type Span } from '../../lookup';
+import { halves, WEEK_MS, type Opening } from '../openings';
+import type { Turn } from '../rotation';
+
+/** A watch that may be split, its day on the ship's clock, and how far it is from the customary time for it. */
+export type Split = { halves: [Opening, Opening]; day: number; offCustom: number };
+
+/** About a week of turns with one roster. Nights are made as even as they can be at its end. */
+export type Stretch = {
+  turns: Turn[];
+  splits: (Split | undefined)[];
+  watchMs: number;
+  /** People on each watch. */
+  size: number;
+  leastRestMs: number;
+  /** The longest that anyone stands under the plain rule: more than a watch only in a small crew. */
+  longestStandMs: number;
+  /** Each turn has `size` seats. This says when each starts, up to one lap after the end. */
+  seatStartAt: number[];
+  /** The voyage ends here, or may: no later week is sure to mend what this one leaves uneven. */
+  last: boolean;
+};
+
+const CUSTOMARY_SPLIT_HOUR = 18;
+
+export const shipDayOf = (timeZone: string, { startAt }: Span): number =>
+  Math.floor((startAt + utcOffsetMs(timeZone, startAt)) / DAY_MS);
+
+/** Weeks count from the departure. A few days left over at the planned end go with the week before. */
+export function inStretches(turns: Turn[], { startAt, endAt }: VoyageSetup): Turn[][] {
+  const lastWeek = endAt === null ? Infinity : Math.max(0, Math.round((endAt - startAt) / WEEK_MS) - 1);
+  const weekOf = (opening: Opening) => Math.min(lastWeek, Math.floor((opening.startAt - startAt) / WEEK_MS));
+  const stretches: Turn[][] = [];
+  for (const turn of turns) {
+    const current = stretches.at(-1);
+    const first = current?.[0]?.opening;
+    if (first && weekOf(first) === weekOf(turn.opening) && sameIds(first.handIds, turn.opening.handIds)) {
+      current.push(turn);
+    } else stretches.push([turn]);
+  }
+  return stretches;
+}
+
+/** `dogDays` have their dog watches already. */
+export function stretchOf(turns: Turn[], voyage: VoyageSetup, dogDays: ReadonlySet<number>): Stretch {
+  const { timeZone } = voyage;
+  const watchMs = voyage.watchHours * HOUR_MS;
+  const handCount = turns[0]!.opening.handIds.length;
+  const size = Math.min(voyage.watchSize, handCount);
+
+  const splits = turns.map(({ opening }) => {
+    const day = shipDayOf(timeZone, opening);
+    if (opening.nightMs > 0 || opening.pin || lengthMs(opening) !== watchMs || dogDays.has(day)) return undefined;
+    const offCustom = Math.abs(hourIn(timeZone, opening.startAt + watchMs / 2) - CUSTOMARY_SPLIT_HOUR);
+    return { halves: halves(timeZone, opening), day, offCustom };
+  });
+
+  const { endAt } = turns.at(-1)!.opening;
+  const seatStartAt = Array.from({ length: turns.length * size + handCount }, (_, seat) => {
+    const index = Math.floor(seat / size);
+    return turns[index]?.opening.startAt ?? endAt + (index - turns.length) * watchMs;
+  });
+
+  const leastRestMs = ((Math.floor(handCount / size) - 1) * watchMs) / 2;
+  const longestStandMs = Math.ceil(size / (handCount - size)) * watchMs;
+  return { turns, splits, watchMs, size, leastRestMs, longestStandMs, seatStartAt, last: endAt >= (voyage.endAt ?? 0) };
+}
+
+/**
+ * By seat: the night hours that its holder can expect from there to the end. With no `drift` everyone keeps their order.
+ * With some, a part of each lap's share comes from the seats on either side, so that a step towards the night
+ * watches, or away from them, counts for something before it arrives.
+ */
+export function nightHoursAhead({ turns, size, seatStartAt }: Stretch, drift: number): number[] {
+  const seatCount = turns.length * size;
+  const lap = seatStartAt.length - seatCount;
+  const ahead = seatStartAt.map(() => 0);
+  for (let seat = seatCount - 1; seat >= 0; seat--) {
+    const next = seat + lap;
+    const canDrift = next + size < seatCount && lap >= 2 * size;
+    const beside = canDrift ? (ahead[next - size]! + ahead[next + size]!) / 2 : ahead[next]!;
+    const nightHours = turns[Math.floor(seat / size)]!.opening.nightMs / HOUR_MS;
+    ahead[seat] = nightHours + ahead[next]! + drift * (beside - ahead[next]!);
+  }
+  return ahead;
+}
