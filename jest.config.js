@@ -22,5 +22,6 @@ module.exports = {
     },
     phone('ios'),
     phone('android'),
+    '<rootDir>/__tests__/server/jest.config.js',
   ],
 };

@@ -76,12 +76,12 @@ export function createLifecycle({ clock, crashes, device }: Pick<Services, 'cloc
       await emit('close');
     },
     /** Runs a long computation in slices, so that it never freezes the screen. */
-    async pace<Result>(work: Work<Result>, onProgress?: (share: number) => void): Promise<Result> {
+    async pace<Result>(work: Work<Result>, onPause?: () => void): Promise<Result> {
       let sliceStart = clock.now();
       for (let step = work.next(); ; step = work.next()) {
         if (step.done) return step.value;
         if (!state.getState().inFront || clock.now() - sliceStart < LONGEST_SLICE_MS) continue;
-        onProgress?.(step.value);
+        onPause?.();
         await breathe();
         sliceStart = clock.now();
       }

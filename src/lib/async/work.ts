@@ -1,4 +1,4 @@
-/** A long pure computation. It yields its progress, 0 to 1, wherever a caller may pause it. */
+/** A long pure computation. It yields wherever a caller may pause it. */
 export type Work<Result> = Generator<number, Result, void>;
 
 export function finish<Result>(work: Work<Result>): Result {

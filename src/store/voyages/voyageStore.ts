@@ -16,8 +16,8 @@ import { createVoyageShelf, type ShelfReading } from './voyageShelf';
 type VoyageState = {
   /** The voyages that have been opened. */
   records: Record<string, VoyageRecord>;
-  /** 0 to 1 while planning takes long enough to notice. */
-  progress: number | null;
+  /** True while planning takes long enough to notice. */
+  planning: boolean;
 };
 
 /** `after` is undefined once the voyage is deleted. The action that caused the change waits for its listeners. */
@@ -28,7 +28,7 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
   const { clock, crashes, device } = services;
   const shelf = createVoyageShelf(vault, clock);
   const index = createVoyageIndex(vault, shelf);
-  const state = createStore<VoyageState>(() => ({ records: {}, progress: null }));
+  const state = createStore<VoyageState>(() => ({ records: {}, planning: false }));
   const listeners: ChangeListener[] = [];
   const inTurn = createSerial();
 
@@ -131,8 +131,8 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
       change(id, async () => {
         const work = applyEdit(await mustLoad(id), edit, clock.now());
         const outcome = await lifecycle
-          .pace(work, (progress) => state.setState({ progress }))
-          .finally(() => state.setState({ progress: null }));
+          .pace(work, () => state.setState({ planning: true }))
+          .finally(() => state.setState({ planning: false }));
         if (outcome.ok) await commit(outcome.record, edit.kind === 'start');
         return outcome;
       }),

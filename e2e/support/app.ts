@@ -1,0 +1,55 @@
+import { test as base, expect } from '@playwright/test';
+
+import { addVoyage, DEPARTURE, openPhone } from '../../__tests__/support/voyages';
+
+/** Nothing leaves this machine: other hosts are unreachable, unless a test routes them to a mock of its own. */
+export async function keepLocal(context) {
+  await context.route(
+    (url) => url.hostname !== '127.0.0.1' && url.protocol.startsWith('http'),
+    (route) => route.abort(),
+  );
+}
+
+/** Every test fails on an uncaught error in its page. */
+export const test = base.extend({
+  page: async ({ page, context }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    await keepLocal(context);
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens the app with what a local phone has stored, or empty, and a clock that runs from `at`. */
+export async function launch(page, { phone = null, at = phone?.services.clock.now() ?? DEPARTURE } = {}) {
+  if (phone) {
+    await phone.app.vault.flush();
+    await page.goto('/health');
+    const stored = [...phone.services.keyValue.data];
+    await page.evaluate((entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)), stored);
+  }
+  await page.clock.install({ time: at });
+  await page.goto('/');
+  await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
+}
+
+/** Opens the app on a voyage, under way unless `start` is false. The other options are those of `addVoyage`. */
+export async function launchOnVoyage(page, { pro = false, settings = {}, ...voyage } = {}) {
+  const phone = await openPhone();
+  if (pro) await phone.app.entitlement.buy();
+  await phone.app.settings.patch(settings);
+  await addVoyage(phone, voyage);
+  await launch(page, { phone });
+}
+
+export const press = (page, name) =>
+  page
+    .getByRole('button', { name, exact: typeof name === 'string' })
+    .last()
+    .click();
+
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+export const pendingAlerts = (page) =>
+  page.evaluate(() => JSON.parse(sessionStorage.getItem('crew-watch/pending-notifications') ?? '[]'));

@@ -1,0 +1,20 @@
+import { run, unlessDone } from './shell.mjs';
+
+const inputs = [
+  'src',
+  'assets',
+  'index.ts',
+  'app.config.ts',
+  'metro.config.js',
+  'package-lock.json',
+  '.env',
+  '.env.local',
+];
+
+export function ensureWebBuild() {
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  unlessDone({ stamp: 'dist/web/.built', inputs, settings }, () => {
+    console.log('Building for the browser…');
+    run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
+  });
+}

@@ -1,0 +1,31 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+
+import { useRoutes } from '../../hooks/routes';
+import { useApp } from '../../hooks/useApp';
+import { useVoyageById, VoyageScope } from '../../hooks/useVoyage';
+import { t } from '../../i18n/translate';
+import { Empty } from '../../ui/Empty';
+import { Page } from '../../ui/Page';
+import { Waiting } from '../../ui/Waiting';
+
+/** Opens a voyage, and puts it in scope for its tabs. */
+export function VoyageGate({ voyageId, children }: { voyageId: string; children: ReactNode }) {
+  const { voyages } = useApp();
+  const routes = useRoutes();
+  const record = useVoyageById(voyageId);
+  const [failed, setFailed] = useState(false);
+  const open = useCallback(() => voyages.open(voyageId).then((opened) => setFailed(!opened)), [voyages, voyageId]);
+  useEffect(() => void open(), [open]);
+
+  if (record) return <VoyageScope value={record}>{children}</VoyageScope>;
+  const retry = { label: t('common.retry'), onPress: open };
+  return (
+    <Page title={t('voyage.one')} backLabel={t('voyage.all')} onBack={() => routes.popTo('Voyages')}>
+      {failed ? (
+        <Empty icon="error" title={t('voyage.unreadable')} text={t('voyage.unreadableHint')} action={retry} />
+      ) : (
+        <Waiting />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import type { TabRoutes } from '../hooks/routes';
+import { t } from '../i18n/translate';
+import { space } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { Txt } from '../ui/Txt';
+
+const icons: Record<keyof TabRoutes, IconName> = {
+  Dashboard: 'timer',
+  Schedule: 'calendar-view-week',
+  Crew: 'groups',
+  Logbook: 'menu-book',
+  Anchor: 'anchor',
+};
+
+/** Along the bottom of a phone, or upright beside the page on a wide screen. */
+export function TabStrip({ state, navigation, insets, upright }: BottomTabBarProps & { upright: boolean }) {
+  const { colors } = useTheme();
+  const look = { backgroundColor: colors.card, borderColor: colors.outline, paddingBottom: insets.bottom };
+  const marked = { borderColor: colors.accent, backgroundColor: colors.accentFill };
+  return (
+    <View role="tablist" style={[upright ? styles.rail : styles.bar, look]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const chosen = index === state.index;
+        const ink = chosen ? 'accent' : 'quiet';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={chosen}
+            aria-label={t(`voyage.tabs.${name}`)}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, upright ? styles.railTab : styles.barTab, chosen && marked]}
+          >
+            <Icon name={icons[name]} color={ink} />
+            <Txt face="tiny" color={ink} numberOfLines={1}>
+              {t(`voyage.tabs.${name}`)}
+            </Txt>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  rail: { width: 96, borderRightWidth: 1 },
+  tab: { alignItems: 'center', gap: 2, borderColor: 'transparent' },
+  barTab: { flex: 1, paddingVertical: space.sm, borderTopWidth: 3 },
+  railTab: { paddingVertical: space.md, borderLeftWidth: 3 },
+});

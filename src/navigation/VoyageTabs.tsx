@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { VoyageGate } from '../features/voyages/VoyageGate';
+import type { RouteProps, TabRoutes } from '../hooks/routes';
+import { AnchorScreen } from '../screens/AnchorScreen';
+import { CrewScreen } from '../screens/CrewScreen';
+import { DashboardScreen } from '../screens/DashboardScreen';
+import { LogbookScreen } from '../screens/LogbookScreen';
+import { ScheduleScreen } from '../screens/ScheduleScreen';
+import { useIsWide } from '../ui/Panes';
+import { TabStrip } from './TabStrip';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function VoyageTabs({ route }: RouteProps<'Voyage'>) {
+  const wide = useIsWide();
+  const { voyageId } = route.params;
+  return (
+    <VoyageGate key={voyageId} voyageId={voyageId}>
+      <Tabs.Navigator
+        tabBar={(props) => <TabStrip {...props} upright={wide} />}
+        screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: wide ? 'left' : 'bottom' }}
+      >
+        <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+        <Tabs.Screen name="Schedule" component={ScheduleScreen} />
+        <Tabs.Screen name="Crew" component={CrewScreen} />
+        <Tabs.Screen name="Logbook" component={LogbookScreen} />
+        <Tabs.Screen name="Anchor" component={AnchorScreen} />
+      </Tabs.Navigator>
+    </VoyageGate>
+  );
+}

@@ -1,0 +1,56 @@
+import { AnchorBadge } from '../features/anchor/AnchorBadge';
+import { AfterArrival } from '../features/dashboard/AfterArrival';
+import { BeforeDeparture } from '../features/dashboard/BeforeDeparture';
+import { VoyageMenu } from '../features/dashboard/VoyageMenu';
+import { WatchNow } from '../features/dashboard/WatchNow';
+import { LoggingStatus } from '../features/logbook/LoggingStatus';
+import { ScheduleNotices } from '../features/schedule/ScheduleNotices';
+import { StandDownCard } from '../features/schedule/StandDownCard';
+import { AlertBanner } from '../features/status/AlertBanner';
+import { JoinNowBanner } from '../features/transfer/JoinNowBanner';
+import { VoyagePage } from '../features/voyages/VoyagePage';
+import { WeatherSummary } from '../features/weather/WeatherSummary';
+import { useRoutes } from '../hooks/routes';
+import { usePreference } from '../hooks/usePreference';
+import { useScreenAwake } from '../hooks/useScreenAwake';
+import { useActiveVoyageId, useVoyage } from '../hooks/useVoyage';
+import { factsText } from '../i18n/listWords';
+import { t } from '../i18n/translate';
+import { IconButton } from '../ui/IconButton';
+import { Panes } from '../ui/Panes';
+
+export function DashboardScreen() {
+  const { id, name, vessel, status } = useVoyage().voyage;
+  const routes = useRoutes();
+  const followed = useActiveVoyageId() === id;
+  useScreenAwake(usePreference('keepScreenOn') && status === 'active');
+
+  return (
+    <VoyagePage
+      title={name}
+      subtitle={factsText(t(`voyage.status.${status}`), vessel)}
+      actions={<IconButton icon="settings" label={t('settings.title')} onPress={() => routes.navigate('Settings')} />}
+    >
+      {followed && <AlertBanner />}
+      {status === 'active' && !followed && <JoinNowBanner />}
+      <AnchorBadge />
+      <Panes
+        first={
+          <>
+            {status === 'draft' && <BeforeDeparture />}
+            {status === 'finished' ? <AfterArrival /> : <WatchNow />}
+          </>
+        }
+        second={
+          <>
+            {status !== 'finished' && <ScheduleNotices />}
+            {status !== 'finished' && <WeatherSummary />}
+            {followed && <LoggingStatus />}
+            {status === 'active' && <StandDownCard />}
+            <VoyageMenu />
+          </>
+        }
+      />
+    </VoyagePage>
+  );
+}
