@@ -28,6 +28,9 @@ export function presentSheet<Answer = void>(
   });
 }
 
+/** After a crash, so that a sheet which caused it does not come back. */
+export const dismissSheets = () => useOpenSheets.getState().forEach(({ dismiss }) => dismiss());
+
 /** Keeps what lies under an overlay from screen readers and from the Tab key. */
 export function Covered({ when, children }: { when: boolean; children: ReactNode }) {
   return (
