@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { usePreference } from '../../hooks/usePreference';
 import { t } from '../../i18n/translate';
 import { scaleOf } from '../../lib/map/scale';
 import type { MapView } from '../../lib/map/view';
@@ -9,7 +10,7 @@ import { Txt } from '../../ui/Txt';
 
 export function ScaleBar({ view }: { view: MapView }) {
   const { colors } = useTheme();
-  const { amount, unit, widthPoints } = scaleOf(view, 'm');
+  const { amount, unit, widthPoints } = scaleOf(view, usePreference('lengthUnit'));
   return (
     <View aria-hidden style={styles.scale}>
       <Txt face="tiny">{`${amount}\u00a0${unit === 'nm' ? t('common.nm') : unit}`}</Txt>

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useApp } from '../../hooks/useApp';
 import { factsText } from '../../i18n/listWords';
 import { t } from '../../i18n/translate';
 import type { MapSize } from '../../lib/map/view';
@@ -21,15 +22,19 @@ type Props = LiveMapProps & {
 
 /** The route map and the anchor radar. Whatever goes wrong inside stays inside its frame. */
 export function SeaMap({ style, testID, ...map }: Props) {
-  const { colors } = useTheme();
+  const { name, colors } = useTheme();
+  const { crashes } = useApp().services;
   const [code, setCode] = useState<typeof import('./LiveMap')>();
   const [size, setSize] = useState<MapSize>();
   const [failed, setFailed] = useState(false);
 
-  const fail = useCallback((error: unknown) => {
-    console.log(error);
-    setFailed(true);
-  }, []);
+  const fail = useCallback(
+    (error: unknown) => {
+      crashes.report(error);
+      setFailed(true);
+    },
+    [crashes],
+  );
 
   useEffect(() => {
     if (!failed) loadLiveMap().then(setCode, fail);
@@ -52,7 +57,10 @@ export function SeaMap({ style, testID, ...map }: Props) {
       ) : (
         <>
           <View testID="map-area" onLayout={measure} style={[styles.area, { backgroundColor: colors.sea }]}>
-            <Bulkhead onError={fail}>{code && size && <code.LiveMap {...map} size={size} onFail={fail} />}</Bulkhead>
+            {/* A new theme gets a new map: swapping the style of a native map while its layers change is a race. */}
+            <Bulkhead onError={fail}>
+              {code && size && <code.LiveMap key={name} {...map} size={size} onFail={fail} />}
+            </Bulkhead>
           </View>
           <Txt face="tiny" color="quiet" center style={styles.credit}>
             {factsText(t('map.notAChart'), t('map.credit'))}

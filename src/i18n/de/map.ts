@@ -1,6 +1,11 @@
 import type { mapEn } from '../en/map';
 
 export const mapDe: typeof mapEn = {
+  crash: {
+    back: 'Zurück zur App',
+    text: 'Alles Gespeicherte ist noch da. Erinnerungen, Logbuch und Ankerwache laufen weiter.',
+    title: 'Diese Ansicht ist abgestürzt',
+  },
   credit: '©\u00a0OpenStreetMap-Mitwirkende',
   failed: 'Die Karte lässt sich nicht anzeigen. Alles andere läuft weiter.',
   noCoast: 'Die Küstenlinie ließ sich nicht laden',

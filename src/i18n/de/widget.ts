@@ -1,6 +1,7 @@
 import type { widgetEn } from '../en/widget';
 
 export const widgetDe: typeof widgetEn = {
+  app: 'Crew Watch',
   changeIn: 'Wachwechsel in',
   nextWatch: 'Nächste Wache',
   noVoyage: 'Kein aktiver Törn',

@@ -1,4 +1,5 @@
 export const widgetEn = {
+  app: 'Crew Watch',
   changeIn: 'Next change in',
   nextWatch: 'Next watch',
   noVoyage: 'No active voyage',

@@ -1,5 +1,6 @@
 import { countOver } from '../schedule/lookup';
 import type { VoyageRecord, WatchSlot } from '../schedule/plan';
+import { membersOf } from '../voyage/names';
 
 /** What the widget shows from `fromMs` until the next frame begins. The native side draws these texts as they are. */
 export type WidgetFrame = {
@@ -30,10 +31,11 @@ export function widgetTimeline(active: VoyageRecord | null, now: number, texts: 
   });
   if (!active) return [notice(0, texts.noVoyage)];
 
-  const members = new Map(active.crew.map(({ id, emoji, name }) => [id, `${emoji}\u00a0${name}`]));
   // A small widget has no room for more than two lines of one name each.
   const namesOn = ({ memberIds }: WatchSlot) =>
-    memberIds.flatMap((id) => members.get(id) ?? []).join(memberIds.length > 2 ? ', ' : '\n');
+    membersOf(active.crew, memberIds)
+      .map(({ emoji, label }) => `${emoji}\u00a0${label}`)
+      .join(memberIds.length > 2 ? ', ' : '\n');
 
   const first = countOver(active.plan.slots, now);
   const frames: WidgetFrame[] = [];
