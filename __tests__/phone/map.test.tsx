@@ -1,6 +1,6 @@
 /** Runs MapLibre React Native's real components, down to the props and calls that reach native code. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { TurboModuleRegistry } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 
 import { SeaMap } from '../../src/features/map/SeaMap';
 import { AppScope } from '../../src/hooks/useApp';
@@ -14,10 +14,10 @@ jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ downloadAsync: mo
 jest.mock('../../src/ui/Icon', () => ({ Icon: () => null }));
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
-const setStop = jest.fn();
+const [setStop, addUrlTransform] = [jest.fn(), jest.fn()];
 const nativeModules = jest
   .spyOn(TurboModuleRegistry, 'getEnforcing')
-  .mockReturnValue({ setStop, setLogLevel() {}, onLog: () => ({ remove() {} }) });
+  .mockReturnValue({ setStop, addUrlTransform, setLogLevel() {}, onLog: () => ({ remove() {} }) });
 
 const WEST = { lat: -17, lon: 179.9 };
 const EAST = { lat: -17, lon: -179.9 };
@@ -71,6 +71,13 @@ test('it draws from the bundled file alone, in the colours of the theme, and say
   expect(mapStyle.match(/\w+:\/\/[^"]*/g)).toEqual(['pmtiles://file:///cache/coast.pmtiles']);
   expect(Object.values(palettes.red)).toEqual(expect.arrayContaining(mapStyle.match(/#\w+/g)));
   expect(screen.getByText(/^Not a chart · ©.OpenStreetMap contributors$/)).toBeTruthy();
+});
+
+test('the demo style that iOS starts with is not fetched', async () => {
+  await show();
+  const demo = 'https://demotiles.maplibre.org/style.json';
+  const sentTo = addUrlTransform.mock.calls.map(([, , find, replace]) => demo.replace(new RegExp(find), replace));
+  expect(sentTo).toEqual(Platform.OS === 'ios' ? ['about:blank'] : []);
 });
 
 test('a route across 180° is drawn and framed the short way', async () => {

@@ -3,6 +3,7 @@ import {
   GeoJSONSource,
   Layer,
   Map as NativeMap,
+  TransformRequestManager,
   type CameraRef,
   type LayerSpecification,
   type StyleSpecification,
@@ -10,13 +11,16 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { Asset } from 'expo-asset';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import type { NativeSyntheticEvent } from 'react-native';
+import { Platform, type NativeSyntheticEvent } from 'react-native';
 
 import coast from '../../../assets/map/coast.pmtiles';
 import { lonLat } from '../../lib/geo/position';
 import { MAX_ZOOM, wrapLon } from '../../lib/map/view';
 import type { CanvasProps } from './canvasProps';
 import { baseStyle, overlayLayers, SOURCE_TOLERANCE, SOURCES } from './mapStyle';
+
+// iOS makes each map with MapLibre's online demo style before it is given ours. That request must not leave the phone.
+if (Platform.OS === 'ios') TransformRequestManager.addUrlTransform({ find: '^https?:.*', replace: 'about:blank' });
 
 const toPosition = ([lon, lat]: [number, number]) => ({ lat, lon: wrapLon(lon) });
 
