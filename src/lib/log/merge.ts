@@ -14,7 +14,7 @@ function oneEntry(ours: LogEntry, theirs: LogEntry): LogEntry {
   return { ...winner, wind: winner.wind ?? other.wind, note: bothNotes(ours.note, theirs.note) };
 }
 
-function mergeEntries(ours: readonly LogEntry[], theirs: readonly LogEntry[]): LogEntry[] {
+export function mergeEntries(ours: readonly LogEntry[], theirs: readonly LogEntry[]): LogEntry[] {
   const merged = new Map<string, LogEntry>();
   for (const entry of [...ours, ...theirs]) {
     const key = entry.kind === 'watchChange' ? `watch ${entry.at}` : entry.id;
