@@ -16,21 +16,21 @@ import { createManualEntries } from './manualEntries';
 
 type Deps = Core & {
   tracking: TrackingStore;
-  weather: { windAt(at: number, position: Position): ForecastWind | null };
+  weather: { windAt?(at: number, position: Position): ForecastWind | null };
 };
 
 /** The log lives in storage and is read when it is shown. The state only counts its changes. */
 export function createLogbookStore(deps: Deps) {
-  const { services, lifecycle, vault, voyages, weather } = deps;
+  const { services, lifecycle, weather } = deps;
   const state = createStore(() => ({ revision: 0 }));
   const listeners: ((voyageId: string) => unknown)[] = [];
-  const shelf = createLogShelf(vault, (voyageId) => {
+  const shelf = createLogShelf(deps.vault, (voyageId) => {
     state.setState(({ revision }) => ({ revision: revision + 1 }));
     for (const listener of listeners) lifecycle.spawn((async () => listener(voyageId))());
   });
 
   function withWind(entry: LogEntry): LogEntry {
-    const wind = entry.position && !entry.wind ? weather.windAt(entry.at, entry.position) : null;
+    const wind = entry.position && !entry.wind ? weather.windAt?.(entry.at, entry.position) : null;
     return wind ? { ...entry, wind: { windKn: wind.windKn, dirDeg: wind.dirDeg } } : entry;
   }
 
@@ -45,15 +45,12 @@ export function createLogbookStore(deps: Deps) {
     /** Called after each stored change to a voyage's entries or track. */
     onChange: (listener: (voyageId: string) => unknown): void => void listeners.push(listener),
 
-    /** False if no voyage is active. The same id twice writes one entry. */
-    async addAnchorAlarm({ id, at, fix }: { id: string; at: number; fix: Fix | null }): Promise<boolean> {
-      const active = voyages.active();
-      if (!active) return false;
-      const entry = withWind({ ...blankEntry('anchorAlarm', at, id), position: fix && positionOf(fix) });
-      await shelf.editEntries(active.voyage.id, dayOf(at), (stored) =>
-        stored.some((other) => other.id === id) ? stored : [...stored, entry],
+    /** The same moment twice writes one entry. False if the write has to be retried. */
+    addAnchorAlarm(voyageId: string, at: number, fix: Fix): Promise<boolean> {
+      const entry = withWind({ ...blankEntry('anchorAlarm', at), position: positionOf(fix) });
+      return shelf.editEntries(voyageId, dayOf(at), (stored) =>
+        stored.some(({ id }) => id === entry.id) ? stored : [...stored, entry],
       );
-      return true;
     },
 
     /** Adds a log from a file to what is here, and loses nothing of either. False if a write has to be retried. */
