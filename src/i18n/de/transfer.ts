@@ -1,3 +1,71 @@
 import type { transferEn } from '../en/transfer';
 
-export const transferDe: typeof transferEn = {};
+export const transferDe: typeof transferEn = {
+  export: 'Törn exportieren',
+  exportHint: 'Crew, Wachplan und Logbuch als Datei',
+  import: 'Törn importieren',
+  imported: '„%{name}“ wurde importiert.',
+  exported: {
+    partial: 'Einige Tage ließen sich auf diesem Telefon nicht lesen und fehlen in der Datei.',
+    unreadable: 'Der Törn ließ sich nicht lesen. Starte das Telefon neu und versuch es noch einmal.',
+    tooLarge: 'Der Törn ist zu groß für eine Datei von %{mb} MB. Das Logbuch kannst du weiter als GPX exportieren.',
+    failed: 'Die Datei ließ sich nicht teilen. Prüfe den freien Speicher und versuch es noch einmal.',
+  },
+  refused: 'Diese Datei lässt sich nicht importieren',
+  unchanged: 'Auf diesem Telefon wurde nichts geändert.',
+  askAgain: 'Bitte um einen neuen Export.',
+  fault: {
+    unreadable: 'Die Datei ließ sich nicht öffnen. Speichere sie erst auf dem Telefon und wähle sie dann erneut.',
+    tooLarge: 'Sie ist größer als %{mb} MB.',
+    empty: 'Sie ist leer. Wenn sie per Nachricht oder aus der Cloud kam, lade sie noch einmal herunter.',
+    notAVoyage: 'Sie ist kein Törn aus Crew Watch. Wähle die Datei, die „Törn exportieren“ erstellt hat.',
+    notUtf8:
+      'Sie wurde in einer anderen Zeichenkodierung gespeichert, die Namen entstellt. Nimm das Original oder speichere sie als UTF-8.',
+    broken: 'Sie ist abgeschnitten oder beschädigt.',
+    newerVersion:
+      'Sie stammt aus einer neueren Version von Crew Watch. Aktualisiere die App und importiere sie erneut.',
+    badField: 'Der Wert von %{field} fehlt oder ist falsch.',
+    tooManyCrew: 'Sie hat mehr als %{most} Crewmitglieder.',
+    tooLong: 'Der Törn ist für mehr als %{mostDays} Tage geplant.',
+    endBeforeStart: 'Der Törn endet vor seiner Abfahrt.',
+    duplicateMember: '%{name} hat dieselbe Kennung wie jemand anderes in der Crew.',
+    unknownMember: 'Für %{time} nennt sie jemanden, der nicht zur Crew gehört.',
+    badWatch: 'Die Wache am %{time} hat eine unmögliche Länge oder nennt jemanden doppelt.',
+    gap: 'Der Wachplan hat eine Lücke: Am %{time} hat niemand Wache.',
+    overlap: 'Zwei Wachen überschneiden sich am %{time}.',
+    badDay: 'Der Backschaftstag %{day} ist doppelt oder falsch eingeordnet.',
+    nobodyLeft: 'Der Törn läuft, aber niemand kann Wache gehen.',
+  },
+  twin: {
+    title: '„%{name}“ ist schon auf diesem Telefon',
+    fileNewer: 'Die Datei ist neuer.',
+    phoneNewer: 'Die Fassung auf diesem Telefon ist neuer.',
+    same: 'Beide Fassungen sind gleich neu.',
+    changed: 'Datei: geändert %{file}\nDieses Telefon: geändert %{phone}',
+    hint: 'Ersetzen übernimmt Crew und Wachplan aus der Datei. Die Logbücher werden zusammengeführt, kein Eintrag geht verloren.',
+    stops: 'In der Datei läuft der Törn nicht. Ersetzen beendet deshalb Weckrufe und Aufzeichnung auf diesem Telefon.',
+    replace: 'Ersetzen',
+    keepBoth: 'Beide behalten',
+  },
+  who: {
+    title: 'Wer davon bist du?',
+    hint: 'Dieses Telefon weckt dich dann zu deinen eigenen Wachen. Ändern kannst du das unter Crew.',
+    nobody: 'Niemand: bei jedem Wechsel wecken',
+  },
+  moved: {
+    title: 'Deine Wachen haben sich geändert',
+    none: '„%{name}“ wurde ersetzt. Keine deiner Wachen hat sich verschoben.',
+    gone: 'Nicht mehr deine',
+    added: 'Jetzt deine',
+  },
+  join: {
+    title: 'Dieser Törn läuft schon',
+    hint: 'Steig ein, damit dieses Telefon zur Wache weckt und das Logbuch führt. Bis dahin weckt dich nichts.',
+    now: 'Jetzt einsteigen',
+    later: 'Jetzt nicht',
+    other: '„%{name}“ verlassen?',
+    otherHint:
+      'Es ist immer nur ein Törn aktiv. Seine Weckrufe und die Aufzeichnung enden auf diesem Telefon. Du kannst später wieder einsteigen.',
+    switch: 'Verlassen und hier einsteigen',
+  },
+};

@@ -1,0 +1,68 @@
+import { useApp } from '../../hooks/useApp';
+import { usePhoneZone } from '../../hooks/usePhoneZone';
+import { fileFaultText, movedWatchesText, newerText } from '../../i18n/transferWords';
+import { t } from '../../i18n/translate';
+import type { VoyageRecord } from '../../lib/schedule/plan';
+import { replacing } from '../../lib/transfer/duplicates';
+import type { Cargo } from '../../lib/transfer/format';
+import type { FileReading } from '../../lib/transfer/readVoyageFile';
+import type { Arrival } from '../../store/transfer/transferStore';
+import { ask, askYesNo } from '../../ui/ask';
+import { askWho } from './askWho';
+import { useJoinNow } from './useJoinNow';
+
+const tell = (title: string, text: string) => ask({ title, text }, [{ answer: true, label: t('common.done') }]);
+
+/**
+ * Takes the result of `readVoyageFile` through the refusal or the questions, with no Pro gate.
+ * It resolves with the voyage's id, or with null if nothing was changed.
+ */
+export function useImport() {
+  const { transfer, voyages, services } = useApp();
+  const timeZone = usePhoneZone();
+  const join = useJoinNow();
+
+  function wouldStop(theirs: VoyageRecord): boolean {
+    const active = voyages.active();
+    return active?.voyage.id === theirs.voyage.id && replacing(active, theirs).voyage.status !== 'active';
+  }
+
+  async function store(cargo: Cargo): Promise<Arrival | undefined> {
+    const twin = transfer.twinOf(cargo);
+    if (!twin) return transfer.add(cargo);
+    const { updatedAt } = cargo.record.voyage;
+    const stops = wouldStop(cargo.record);
+    const lines = [newerText(updatedAt, twin.updatedAt, timeZone), t('transfer.twin.hint')];
+    if (stops) lines.push(t('transfer.twin.stops'));
+    const risky = stops || updatedAt < twin.updatedAt;
+    const way = await ask({ title: t('transfer.twin.title', { name: twin.name }), text: lines.join('\n\n') }, [
+      { answer: transfer.replace, label: t('transfer.twin.replace'), look: risky ? 'danger' : 'primary' },
+      { answer: transfer.add, label: t('transfer.twin.keepBoth'), look: 'secondary' },
+    ]);
+    return way?.(cargo);
+  }
+
+  async function welcome({ record: { voyage, crew }, moved }: Arrival) {
+    const changes = moved && movedWatchesText(moved, timeZone);
+    if (changes) await tell(t('transfer.moved.title'), changes);
+    const me = voyage.meMemberId === null && (await askWho(crew));
+    if (me) await voyages.markMe(voyage.id, me);
+    if (voyage.status === 'active' && voyages.list.getState().activeId !== voyage.id) {
+      const offer = { title: t('transfer.join.title'), text: t('transfer.join.hint') };
+      if (await askYesNo({ ...offer, yes: t('transfer.join.now'), no: t('transfer.join.later') }))
+        await join(voyage.id);
+    }
+    if (!changes)
+      services.toaster.show('good', t(moved ? 'transfer.moved.none' : 'transfer.imported', { name: voyage.name }));
+  }
+
+  return async (reading: FileReading): Promise<string | null> => {
+    if (!reading.ok) {
+      await tell(t('transfer.refused'), fileFaultText(reading.fault, timeZone));
+      return null;
+    }
+    const arrival = await store(reading);
+    if (arrival) await welcome(arrival);
+    return arrival?.record.voyage.id ?? null;
+  };
+}
