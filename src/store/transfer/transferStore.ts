@@ -5,7 +5,7 @@ import { fileName } from '../../lib/transfer/fileName';
 import { MAX_FILE_BYTES, writeVoyageFile, type Cargo } from '../../lib/transfer/format';
 import { readVoyageFile, type FileReading } from '../../lib/transfer/readVoyageFile';
 import type { Core } from '../core';
-import type { createLogbookStore } from '../logbook/logbookStore';
+import type { LogbookStore } from '../logbook/logbookStore';
 
 /** `partial` lacks days that storage could not read. A file that is `tooLarge` could not be imported again. */
 export type ExportOutcome = 'whole' | 'partial' | 'unreadable' | 'tooLarge';
@@ -16,7 +16,7 @@ export type Arrival = {
   moved: MovedWatches | null;
 };
 
-export function createTransferStore(deps: Core & { logbook: ReturnType<typeof createLogbookStore> }) {
+export function createTransferStore(deps: Core & { logbook: LogbookStore }) {
   const { services, voyages, logbook } = deps;
   const { clock, device, files } = services;
   const listed = () => voyages.list.getState().summaries;
@@ -81,3 +81,5 @@ export function createTransferStore(deps: Core & { logbook: ReturnType<typeof cr
     },
   };
 }
+
+export type TransferStore = ReturnType<typeof createTransferStore>;

@@ -10,7 +10,7 @@ import { hourNear, hoursFrom } from '../../lib/weather/outlook';
 import type { ForecastFailure } from '../../services/forecasts/types';
 import type { Core } from '../core';
 import { createStoredState } from '../storage/storedState';
-import type { createTrackingStore } from '../tracking/trackingStore';
+import type { TrackingStore } from '../tracking/trackingStore';
 
 export type WeatherProblem = ForecastFailure | 'noPosition';
 type Status = { busy: boolean; online: boolean; problem: WeatherProblem | null };
@@ -18,7 +18,7 @@ type Status = { busy: boolean; online: boolean; problem: WeatherProblem | null }
 const format = { version: 1, schema: z.object({ forecast: forecastSchema.nullable() }) };
 const RETRY_MS = 5 * MINUTE_MS;
 
-export function createWeatherStore(deps: Core & { tracking: ReturnType<typeof createTrackingStore> }) {
+export function createWeatherStore(deps: Core & { tracking: TrackingStore }) {
   const { tracking } = deps;
   const { clock, forecasts, network } = deps.services;
   const cache = createStoredState(deps, 'weather', format, { forecast: null });
