@@ -25,7 +25,7 @@ function legBetween(from: Timed, to: Timed, metresBy: (at: number) => number): L
   };
 }
 
-/** The entries by day on the ship's clock, oldest first. `fromStart` says that the log is not only a later stretch. */
+/** The entries by day in a time zone, oldest first. `fromStart` says that the log is not only a later stretch. */
 export function logDays(log: Log, timeZone: string, fromStart: boolean): LogDay[] {
   const route = routeOf(log);
   const metresBy = odometerOf(route);

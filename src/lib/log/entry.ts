@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { positionSchema } from '../geo/position';
 import { instantSchema } from '../time/instant';
 
-export const MAX_NOTE_LENGTH = 2000;
-
 const entryPositionSchema = positionSchema.extend({
   source: z.enum(['fix', 'track', 'typed']),
   /** When the fix was taken, and how good it was. Null for the other sources. */

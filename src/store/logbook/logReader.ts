@@ -26,7 +26,7 @@ export function createLogReader(shelf: LogShelf, clock: Clock) {
       return { log: joinLogs(stored), damaged: !days || stored.some(({ damaged }) => damaged) };
     },
 
-    /** Whole days on the ship's clock, back from `until`, with at least `count` entries if there are so many. */
+    /** Whole days in a time zone, back from `until`, with at least `count` entries if there are so many. */
     async page(voyageId: string, timeZone: string, count: number, until = Infinity): Promise<LogPage | null> {
       // The day after completes the run of the newest day shown.
       const unread = (await shelf.days(voyageId))?.filter((day) => day <= dayOf(until) + 1);

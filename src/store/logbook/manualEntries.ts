@@ -1,7 +1,8 @@
-import type { Fix, Position } from '../../lib/geo/position';
+import type { Fix } from '../../lib/geo/position';
 import { bestFix, isRough, positionOf } from '../../lib/log/bestFix';
 import { blankEntry, type EntryPosition, type LogEntry } from '../../lib/log/entry';
 import { joinLogs } from '../../lib/log/log';
+import type { ManualDraft } from '../../lib/log/manualForm';
 import { positionOnTrack } from '../../lib/log/route';
 import { MINUTE_MS } from '../../lib/time/spans';
 import type { Core } from '../core';
@@ -10,9 +11,6 @@ import { dayOf } from './logRecords';
 import type { LogShelf } from './logShelf';
 
 type Deps = Core & { tracking: TrackingStore; shelf: LogShelf; withWind(entry: LogEntry): LogEntry };
-
-/** Without a typed position, the entry takes the boat's at that time. */
-export type ManualDraft = { at: number; note: string; typed: Position | null };
 
 const withoutFix = { fixAt: null, accuracyM: null };
 const noteOf = (text: string) => text.trim() || null;
