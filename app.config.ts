@@ -47,9 +47,14 @@ const config: ExpoConfig = {
       'WAKE_LOCK',
     ],
     // The project template and some libraries ask for these. Nothing here uses them.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'RECORD_AUDIO'].map(
-      (permission) => `android.permission.${permission}`,
-    ),
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   web: { name: 'Crew Watch', favicon: './assets/icon/icon.png', output: 'single' },
   plugins: [
@@ -79,6 +84,9 @@ const config: ExpoConfig = {
     ],
     '@maplibre/maplibre-react-native',
     '@react-native-community/datetimepicker',
+    // Dark in every theme, so that opening the app at night never flashes white.
+    ['expo-splash-screen', { backgroundColor: NAVY, image: './assets/icon/foreground.png', imageWidth: 240 }],
+    './plugins/withoutBackgroundFetch',
     './plugins/withRoomyStorage',
     './plugins/withWatchWidget',
   ],

@@ -14,7 +14,7 @@ const light = {
   danger: '#ba1b1b',
   dangerFill: '#fde8e8',
   /** Shades the hours of darkness. */
-  night: '#e4e9f5',
+  night: '#ecf0fa',
   /** The full-screen alarm, and the text on it. */
   alarm: '#b00f0f',
   onAlarm: '#ffffff',
