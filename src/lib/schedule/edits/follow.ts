@@ -29,8 +29,6 @@ export function* follow(record: VoyageRecord, replans: Step['replans'], now: num
 
   const scope = futureOf(record, now);
   if (replans === 'duties') scope.keep = plan.slots.length;
-  const rest = plan.slots[scope.cooksFrom - 1];
-  if (rest?.relief && rest.startAt === now) scope.cooksFrom--;
   const planned = yield* replan(record, now, scope);
   return { ...planned, record: yield* keepRolling(planned.record, now) };
 }

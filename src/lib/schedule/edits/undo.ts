@@ -1,10 +1,10 @@
 import type { Work } from '../../async/work';
 import type { LostEdit } from '../change';
 import type { Refusal } from '../edit';
-import { idsOf } from '../eligibility';
-import { countBegun, countOver, slotAt, slotIndexAt, type Span } from '../lookup';
-import type { DutyDay, UndoStep, VoyageRecord, WatchSlot } from '../plan';
-import { frozenCount, futureOf, replan, withPlan, type Replanned } from '../planning/replan';
+import { availableAt, idsOf } from '../eligibility';
+import { countBegun, countOver, dayAt, slotAt, slotIndexAt, type Span } from '../lookup';
+import type { DutyDay, UndoStep, VoyageRecord } from '../plan';
+import { frozenCount, frozenTo, futureOf, replan, withPlan, type Replanned } from '../planning/replan';
 import { sameWatch } from '../planning/slots';
 import { keepRolling } from '../rolling';
 import { standingOn } from '../stints';
@@ -27,6 +27,14 @@ function restoreInputs(record: VoyageRecord, step: UndoStep, now: number): Voyag
   };
 }
 
+/** Whether someone stands on through the change of watch at `at`, for no good reason. */
+function isDouble(record: VoyageRecord, at: number): boolean {
+  const [first, second] = [slotAt(record.plan.slots, at - 1), slotAt(record.plan.slots, at)];
+  if (!first || !second || first.isManualEdit || second.isManualEdit) return false;
+  const rested = idsOf(availableAt(record, at)).filter((id) => !first.memberIds.includes(id));
+  return rested.length >= record.voyage.watchSize && standingOn(first, second).length > 0;
+}
+
 /** Gives watches and days back to those who had them. If part of the edit has been stood, the plan evens it out. */
 function* takeBackHandEdit(record: VoyageRecord, step: UndoStep, now: number): Work<Replanned | Refusal> {
   const { plan } = record;
@@ -41,12 +49,7 @@ function* takeBackHandEdit(record: VoyageRecord, step: UndoStep, now: number): W
     return day && (frozen === 0 || day.endAt > now) ? [{ ...day, galleyMemberId, isManualEdit }] : [];
   });
   const restored = withChanged(record, now, slots, days);
-  const all = restored.plan.slots;
-  const isDouble = (first: WatchSlot | undefined, second: WatchSlot | undefined) =>
-    !!first && !!second && !first.isManualEdit && !second.isManualEdit && standingOn(first, second).length > 0;
-  const clashes = slots.some(
-    (slot) => isDouble(slotAt(all, slot.startAt - 1), slot) || isDouble(slot, slotAt(all, slot.endAt)),
-  );
+  const clashes = slots.some((slot) => isDouble(restored, slot.startAt) || isDouble(restored, slot.endAt));
   if (clashes || slots.length < step.slots.length) return yield* follow(restored, 'watches', now);
   return yield* follow(restored, days.length < step.days.length ? 'duties' : 'nothing', now);
 }
@@ -57,44 +60,46 @@ function unbroken(spans: Span[]): number {
   return gap < 0 ? spans.length : gap;
 }
 
-/** The days that are over stay. So does today, unless the change was made today. */
-function restoreDays({ plan }: VoyageRecord, step: UndoStep, settledAt: number): DutyDay[] {
-  const over = plan.days.slice(0, countOver(plan.days, settledAt));
-  const today = plan.days[slotIndexAt(plan.days, settledAt)];
+/** The days up to today as they are, and the traded ones as they were. A change made today gives today back too. */
+function daysToPlanFrom({ plan }: VoyageRecord, step: UndoStep, settledAt: number): DutyDay[] {
+  const today = dayAt(plan.days, settledAt);
   if (!today) return settledAt < 0 ? step.days : plan.days;
-  const [same, later] = [
-    step.days.find(({ date }) => date === today.date),
-    step.days.filter(({ date }) => date > today.date),
+  const { date, startAt, endAt } = today;
+  const saved = step.days.find((day) => day.date === date && (startAt <= step.at || day.isManualEdit));
+  const traded = step.days.filter((day) => day.isManualEdit && day.date > date);
+  return [
+    ...plan.days.slice(0, countOver(plan.days, settledAt)),
+    { ...(saved ?? today), startAt, endAt },
+    ...traded.map((day) => ({ ...day, startAt: Math.max(day.startAt, endAt) })),
   ];
-  const wanted = same && (today.startAt <= step.at || same.isManualEdit) ? same : today;
-  return [...over, { ...wanted, startAt: today.startAt, endAt: today.endAt }, ...later];
 }
 
 /** The old future comes back as it was, if the watches stood since then are the ones it had. Otherwise it is planned. */
 function* restorePlan(record: VoyageRecord, step: UndoStep, now: number): Work<Replanned | Refusal> {
-  const scope = futureOf(record, now);
-  const frozen = record.plan.slots.slice(0, scope.keep);
+  const { keep, settledAt } = futureOf(record, now);
+  const frozen = record.plan.slots.slice(0, keep);
   const saved = unpack(step, record.crew);
-  const begun = scope.keep > 0 ? countBegun(saved, now) : 0;
+  const begun = keep > 0 ? countBegun(saved, now) : 0;
+  const slots = [...frozen, ...saved.slice(begun)];
   const sameSoFar =
-    begun <= scope.keep &&
+    begun <= keep &&
     begun < unbroken(saved) &&
-    saved[begun]!.startAt === (frozen.at(-1)?.endAt ?? record.voyage.startAt) &&
-    saved.slice(0, begun).every((slot, index) => sameWatch(slot, frozen[scope.keep - begun + index]!));
-  const days = restoreDays(record, step, scope.settledAt);
-  const restored = withPlan(record, { slots: [...frozen, ...saved.slice(begun)], days });
+    saved[begun]!.startAt === frozenTo(record, now) &&
+    saved.slice(0, begun).every((slot, index) => sameWatch(slot, frozen[keep - begun + index]!));
+  const restored = withPlan(record, { slots, days: daysToPlanFrom(record, step, settledAt) });
   if (!sameSoFar) return yield* follow(restored, 'watches', now);
 
-  // The old cooks come back too, if no day has ended under the change.
-  const sameDays = scope.keep === 0 || (step.days[0]?.endAt ?? 0) > now;
-  const lastKept = sameDays ? step.days[unbroken(step.days) - 1] : undefined;
-  const today = step.days[0];
-  const exactDays = lastKept && today ? [...days.filter(({ date }) => date < today.date), ...step.days] : days;
-  const planned = yield* replan(withPlan(restored, { days: exactDays }), now, {
-    keep: scope.keep - begun + unbroken(saved),
-    settledAt: lastKept?.endAt ?? scope.settledAt,
-    cooksFrom: scope.keep,
-  });
+  const scope = { keep: keep - begun + unbroken(saved), settledAt, cooksFrom: keep };
+  // The old cooks come back too, if no day has ended since.
+  const over = record.plan.days.slice(0, countOver(record.plan.days, settledAt));
+  const first = step.days[0];
+  const sameDays = first && first.endAt > settledAt && first.startAt === (over.at(-1)?.endAt ?? first.startAt);
+  if (sameDays) scope.settledAt = step.days[unbroken(step.days) - 1]!.endAt;
+  const planned = yield* replan(
+    sameDays ? withPlan(restored, { days: [...over, ...step.days] }) : restored,
+    now,
+    scope,
+  );
   return { ...planned, record: yield* keepRolling(planned.record, now) };
 }
 

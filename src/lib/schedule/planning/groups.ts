@@ -32,7 +32,7 @@ export function calledAt(groups: readonly string[][], turn: number, watchSize: n
   const count = groups.length;
   const extra = keepsItsBlocks(groups) ? Math.floor(turn / count) : 0;
   if (groups[0]!.length >= watchSize) return groups[(turn + extra) % count]!;
-  const first = turn * watchSize + extra;
+  const first = (turn + extra) * watchSize;
   return Array.from({ length: Math.min(watchSize, count) }, (_, index) => groups[(first + index) % count]![0]!);
 }
 

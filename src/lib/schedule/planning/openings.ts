@@ -20,6 +20,9 @@ export type Opening = Span & {
 const BLOCK_HOURS = [0, 4, 8, 12, 18];
 export const BLOCKS_A_DAY = BLOCK_HOURS.length;
 
+/** Enough watches to hold a day, with reliefs and dog watches in it. */
+export const DAY_OF_WATCHES = 24;
+
 /** Planning pauses after this many watches, or days. */
 export const PAUSE_EVERY = 64;
 

@@ -2,13 +2,11 @@ import type { Work } from '../../../async/work';
 import type { VoyageSetup } from '../../../voyage/voyage';
 import type { Ledger } from '../../ledger';
 import type { Reason, Roster, WatchSlot } from '../../plan';
+import { DAY_OF_WATCHES } from '../openings';
 import { callInTurn, closeTurn, openTurn, type Turn } from '../rotation';
 import type { Deviation } from './drafts';
 import { searchStretch } from './search';
 import { inStretches, shipDayOf, stretchOf } from './stretch';
-
-/** Enough watches to hold a day. */
-const DAY_OF_WATCHES = 24;
 
 function manTurn(
   ledger: Ledger,
@@ -44,7 +42,8 @@ export function* shareNights(
   const slots: WatchSlot[] = [];
   for (const week of inStretches(turns, voyage)) {
     const firstRoster = openTurn(ledger, week[0]!, watchSize);
-    const deviations = yield* searchStretch(ledger.hands, stretchOf(week, voyage, dogDays));
+    const progress = Math.min(1, slots.length / turns.length);
+    const deviations = yield* searchStretch(ledger.hands, stretchOf(week, voyage, dogDays), progress);
     week.forEach((turn, index) => {
       const roster = index === 0 ? firstRoster : openTurn(ledger, turn, watchSize);
       const deviation = deviations.get(index);
