@@ -7,6 +7,7 @@ import type { LengthUnit, SpeedUnit } from '../lib/settings/settings';
 import { factsText, listText } from './listWords';
 import { lengthIn, nauticalMiles, speedIn } from './numberWords';
 import { t } from './translate';
+import { pointText } from './weatherWords';
 
 const threeFigures = (degrees: number) => String(Math.round(degrees) % 360).padStart(3, '0');
 
@@ -41,5 +42,5 @@ export function forecastWindText({ windKn, dirDeg }: ForecastWind, unit: SpeedUn
   const speed = speedIn(unit, windKn).text;
   return dirDeg === null
     ? t('logbook.entry.wind', { speed })
-    : t('logbook.entry.windFrom', { speed, degrees: threeFigures(dirDeg) });
+    : t('logbook.entry.windFrom', { speed, point: pointText(dirDeg) });
 }

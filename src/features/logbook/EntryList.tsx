@@ -79,7 +79,7 @@ export function EntryList({ until = Infinity, selectedId, onOpen, onShowNewest }
       }
       ListHeaderComponent={header}
       ListEmptyComponent={page ? empty : page === null ? <LogUnreadable onRetry={retry} /> : <Waiting />}
-      ListFooterComponent={page?.more ? <Waiting /> : null}
+      ListFooterComponent={page?.more ? <Waiting /> : undefined}
       onEndReached={() => page?.more && setCount(rows.length + ENTRIES_A_PAGE)}
       initialNumToRender={6}
       windowSize={5}

@@ -34,7 +34,7 @@ export const logbookDe: typeof logbookEn = {
     course: 'Kurs %{degrees}°',
     speed: 'Ø %{speed}',
     wind: 'Wind laut Vorhersage %{speed}',
-    windFrom: 'Wind laut Vorhersage %{speed} aus %{degrees}°',
+    windFrom: 'Wind laut Vorhersage %{speed} aus %{point}',
     showOnMap: 'Auf der Karte zeigen',
     showInList: 'In der Liste zeigen',
     earlier: 'Früherer Eintrag',

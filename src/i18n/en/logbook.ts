@@ -32,7 +32,7 @@ export const logbookEn = {
     course: 'Course %{degrees}°',
     speed: 'avg %{speed}',
     wind: 'Forecast wind %{speed}',
-    windFrom: 'Forecast wind %{speed} from %{degrees}°',
+    windFrom: 'Forecast wind %{speed} from %{point}',
     showOnMap: 'Show on map',
     showInList: 'Show in list',
     earlier: 'Earlier entry',
