@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     // The project template and some libraries ask for these. Nothing here uses them.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -66,6 +67,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: whyLocation,
         locationAlwaysAndWhenInUsePermission: whyLocation,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
