@@ -5,18 +5,27 @@ const WIDTH_PT = 525;
 const HEIGHT_PT = 650;
 const SIZES_PT = [13, 12, 11, 10, 9];
 const COLUMN_COUNTS = [2, 3, 4];
+/** Lines that break between words are not full. */
+const WRAPPED_SHARE = 0.8;
 
 /** In ems. The style sheet is built from the same figures. */
 export const LINE = 1.2;
 export const PAD = 0.2;
 export const SPAN_WIDTH = 6.4;
 export const DAY_GAP = 0.5;
-/** A little wider than the average letter of a name. */
-const LETTER_WIDTH = 0.54;
+export const INDENT = 0.6;
 
 export type WeekFit = { sizePt: number; columns: number; pages: PosterDay[][] };
 
-const linesOf = (text: string, widthEm: number) => Math.ceil((text.length * LETTER_WIDTH) / widthEm) || 1;
+/** A little on the wide side: capitals are wider than small letters, and East Asian characters are square. */
+function emsOf(text: string): number {
+  const count = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
+  return 0.53 * text.length + 0.2 * count(/[A-ZÀ-ÞΑ-ΩА-Я]/g) + 0.5 * count(/[\u2e80-\ud7ff]/g);
+}
+
+/** A day, with the width of its heading and of each name on each watch. */
+type Measured = { day: PosterDay; headingEm: number; watches: number[][] };
+
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const boxPt = (lines: number, sizePt: number) => (lines * LINE + 2 * PAD) * sizePt + 1;
 
@@ -28,23 +37,27 @@ export function inRows<Cell>(cells: readonly Cell[], columns: number): Cell[][] 
 
 const nameWidthEm = (sizePt: number, columns: number) => WIDTH_PT / columns / sizePt - SPAN_WIDTH - 4 * PAD;
 
-function dayPt({ date, duties, watches }: PosterDay, sizePt: number, columns: number): number {
-  const widthEm = nameWidthEm(sizePt, columns);
-  const lines = watches.map(({ names }) => sum(names.map((name) => linesOf(name, widthEm))));
-  const heading = boxPt(linesOf(`${date}    ${duties}`, WIDTH_PT / sizePt), sizePt);
-  return heading + sum(inRows(lines, columns).map((row) => boxPt(Math.max(...row), sizePt))) + DAY_GAP * sizePt;
+function dayPt({ headingEm, watches }: Measured, sizePt: number, columns: number): number {
+  const roomEm = nameWidthEm(sizePt, columns);
+  const linesOf = (ems: number) => (ems <= roomEm ? 1 : Math.ceil(ems / (roomEm * WRAPPED_SHARE)));
+  const rows = inRows(
+    watches.map((names) => sum(names.map(linesOf))),
+    columns,
+  );
+  const heading = boxPt(Math.ceil((headingEm * sizePt) / WIDTH_PT), sizePt);
+  return heading + sum(rows.map((lines) => boxPt(Math.max(...lines), sizePt))) + DAY_GAP * sizePt;
 }
 
-function paged(days: PosterDay[], sizePt: number, columns: number): WeekFit {
+function paged(days: Measured[], sizePt: number, columns: number): WeekFit {
   const pages: PosterDay[][] = [];
   let freePt = 0;
-  for (const day of days) {
-    const heightPt = dayPt(day, sizePt, columns);
+  for (const measured of days) {
+    const heightPt = dayPt(measured, sizePt, columns);
     if (heightPt > freePt) {
       pages.push([]);
       freePt = HEIGHT_PT;
     }
-    pages.at(-1)?.push(day);
+    pages.at(-1)?.push(measured.day);
     freePt -= heightPt;
   }
   return { sizePt, columns, pages };
@@ -52,7 +65,7 @@ function paged(days: PosterDay[], sizePt: number, columns: number): WeekFit {
 
 function longestWordEm(days: PosterDay[]): number {
   const names = new Set(days.flatMap(({ watches }) => watches.flatMap((watch) => watch.names)));
-  return Math.max(0, ...[...names].flatMap((name) => name.split(/[ -]/)).map((word) => word.length)) * LETTER_WIDTH;
+  return Math.max(0, ...[...names].flatMap((name) => name.split(/[ -]/)).map(emsOf)) + INDENT;
 }
 
 /**
@@ -61,10 +74,15 @@ function longestWordEm(days: PosterDay[]): number {
  */
 export function fitWeek(days: PosterDay[]): WeekFit {
   const wordEm = longestWordEm(days);
-  let best = paged(days, Math.min(...SIZES_PT), Math.min(...COLUMN_COUNTS));
+  const measured = days.map((day) => ({
+    day,
+    headingEm: emsOf(`${day.date}  ${day.duties}`),
+    watches: day.watches.map(({ names }) => names.map(emsOf)),
+  }));
+  let best = paged(measured, Math.min(...SIZES_PT), Math.min(...COLUMN_COUNTS));
   for (const sizePt of SIZES_PT) {
     for (const columns of COLUMN_COUNTS.filter((count) => nameWidthEm(sizePt, count) >= wordEm)) {
-      const fit = paged(days, sizePt, columns);
+      const fit = paged(measured, sizePt, columns);
       if (fit.pages.length === 1) return fit;
       if ((fit.pages.length - best.pages.length || best.sizePt - sizePt) < 0) best = fit;
     }

@@ -1,4 +1,4 @@
-import { DAY_GAP, fitWeek, inRows, LINE, PAD, SPAN_WIDTH } from './fit';
+import { DAY_GAP, fitWeek, INDENT, inRows, LINE, PAD, SPAN_WIDTH } from './fit';
 import type { Poster, PosterDay, PosterWeek } from './poster';
 
 /** Black lines and no fills, for a boat's printer or a marina's copier. Older WebKit knows only `page-break-*`. */
@@ -16,7 +16,7 @@ tr,article{page-break-inside:avoid}
 th,td{border:.5pt solid #000;padding:${PAD}em ${2 * PAD}em;text-align:left;vertical-align:top}
 .crew{font-size:11pt;overflow-wrap:normal}
 .crew th{font-size:9pt;border-bottom-width:1.5pt}
-.crew td:first-child{overflow-wrap:anywhere;font-weight:700}
+.crew td:first-child{width:42%;overflow-wrap:anywhere;font-weight:700}
 .crew td:nth-child(n+3){white-space:nowrap}
 .crew tr>:nth-child(n+3){text-align:right}
 p{margin-top:8pt}
@@ -27,7 +27,7 @@ h3 b{flex:none}
 article td>div{display:flex}
 time{flex:0 0 ${SPAN_WIDTH}em}
 article td b{min-width:0}
-article td b div+div{border-top:.25pt dotted #000;margin-top:-.25pt}`;
+article td b div{padding-left:${INDENT}em;text-indent:-${INDENT}em}`;
 
 const escaped = (text: string) => text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 const tag = (name: string, text: string) => `<${name}>${escaped(text)}</${name}>`;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { logEntrySchema, MAX_NOTE_LENGTH } from '../log/entry';
+import { logEntrySchema } from '../log/entry';
 import type { Log } from '../log/log';
 import { trackPointSchema } from '../log/track';
 import { planHeadSchema, planListsSchema, type VoyageRecord } from '../schedule/plan';
@@ -14,7 +14,7 @@ export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 
 /** Far above what the forms allow, and far below what would make a stored record unreadable. */
 const shortText = z.string().max(500);
-const mergedNote = z.string().max(20 * MAX_NOTE_LENGTH);
+const mergedNote = z.string().max(50_000);
 
 const { at, lat, lon, runM } = trackPointSchema.shape;
 

@@ -26,10 +26,13 @@ export function createWeatherStore(deps: Core & { tracking: TrackingStore }) {
   let running: Promise<void> | undefined;
   let triedAt = -Infinity;
 
+  const knownPosition = () => recentFix(tracking.state.getState().lastFix, clock.now());
+
   async function update(always: boolean): Promise<WeatherProblem | null> {
     state.setState({ online: await network.isOnline() });
     // The position is wanted offline too, to say how far away the cached forecast was taken.
-    const boat = recentFix(tracking.state.getState().lastFix, clock.now()) ?? (await tracking.locate());
+    if (!knownPosition()) await tracking.locate();
+    const boat = knownPosition();
     if (!boat) return 'noPosition';
     const { forecast } = cache.state.getState();
     if (!state.getState().online || (!always && isFresh(forecast, boat, clock.now()))) return null;
