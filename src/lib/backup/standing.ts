@@ -4,7 +4,7 @@ import { isDue } from '../time/isDue';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/spans';
 
 /** Edits come in bursts. */
-const SETTLE_MS = 20 * SECOND_MS;
+export const SETTLE_MS = 20 * SECOND_MS;
 /** A log under way grows every two minutes and is sent whole, so a larger one is sent less often. */
 const LOG_BYTES_AN_HOUR = 50_000;
 const LONGEST_RETRY_MS = 2 * HOUR_MS;

@@ -1,16 +1,17 @@
 import { t } from '../../i18n/translate';
 import { createSerial } from '../../lib/async/serial';
-import { isDueAt, isWaiting, NEVER_SENT, type Standing } from '../../lib/backup/standing';
+import { isDueAt, isWaiting, NEVER_SENT, SETTLE_MS, type Standing } from '../../lib/backup/standing';
 import { MAX_FILE_BYTES } from '../../lib/transfer/format';
 import type { Unpacked } from '../../services/archiver/types';
 import type { Answer } from '../../services/backend/types';
 import type { Core } from '../core';
 import type { InstallStore } from '../install/installStore';
 import type { LogbookStore } from '../logbook/logbookStore';
+import type { TransferStore } from '../transfer/transferStore';
 import { createStandings } from './standings';
 import { createUploads, type UploadProblem } from './uploads';
 
-type Deps = Core & { install: InstallStore; logbook: LogbookStore; transfer: { textOf(id: string): Promise<string> } };
+type Deps = Core & { install: InstallStore; logbook: LogbookStore; transfer: TransferStore };
 
 /**
  * Uploads go under this phone's own install id only. Another phone's id, entered as a recovery code, is used to read and
@@ -26,12 +27,13 @@ export function createBackupStore(deps: Deps) {
   const listed = () => voyages.list.getState().summaries;
   const isOn = () => backend.isSetUp && settings.state.getState().backupEnabled;
   const having = (wanted: (standing: Standing) => boolean) => listed().filter(({ id }) => wanted(standings.of(id)));
-  const due = () => (isOn() && standings.isLoaded() ? having((standing) => isDueAt(standing, clock.now())) : []);
   const stillWanted = (id: string) => isOn() && isWaiting(standings.of(id)) && listed().some((one) => one.id === id);
   const tell = (problem: UploadProblem) =>
     toaster.show(problem === 'unreachable' ? 'caution' : 'danger', t(`backup.problem.${problem}`));
 
-  function sendDue() {
+  function sendDue(aheadMs = 0) {
+    const due = () =>
+      isOn() && standings.isLoaded() ? having((standing) => isDueAt(standing, clock.now() + aheadMs)) : [];
     const send = async () => {
       const installId = due().length > 0 && (await network.isOnline()) && (await install.id());
       const { news } = installId ? await uploads.send(installId, due(), stillWanted) : {};
@@ -63,6 +65,8 @@ export function createBackupStore(deps: Deps) {
   }
 
   lifecycle.on('upkeep', sendDue);
+  // The app may not run again for days, so an edit that is still settling goes now.
+  lifecycle.on('close', () => sendDue(SETTLE_MS));
   network.onChange((online) => {
     if (!online) return;
     // A new link is worth a try, however often the old one failed.

@@ -1,10 +1,11 @@
 import { afterFailure, retryAt, type BackupFailure } from '../../lib/backup/standing';
 import type { VoyageSummary } from '../../lib/voyage/summary';
 import type { Core } from '../core';
+import type { TransferStore } from '../transfer/transferStore';
 import { voyagePrefix } from '../voyages/voyageKeys';
 import type { Standings } from './standings';
 
-type UploadDeps = Core & { standings: Standings; transfer: { textOf(id: string): Promise<string> } };
+type UploadDeps = Core & { standings: Standings; transfer: TransferStore };
 export type UploadProblem = 'kept' | 'unreachable' | BackupFailure;
 
 export function createUploads({ services, vault, settings, standings, transfer }: UploadDeps) {

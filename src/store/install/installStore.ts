@@ -13,7 +13,11 @@ export function createInstallStore({ services, vault }: Core) {
     async id(): Promise<string | null> {
       if (known) return known;
       let record: { id: string } | undefined;
-      const stored = await vault.update('install', format, (held) => (record = held ?? { id: services.device.newId() }));
+      const stored = await vault.update(
+        'install',
+        format,
+        (held) => (record = held ?? { id: services.device.newId() }),
+      );
       return (known = stored && record ? record.id : null);
     },
   };
