@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../ui/Icon';
+import { Row } from '../../ui/Layout';
+import { Txt } from '../../ui/Txt';
+
+/** A quiet line with a small icon. */
+export function Note({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row gap="xs" style={styles.row}>
+      <View style={styles.icon}>
+        <Icon name={icon} color="quiet" size={14} />
+      </View>
+      <Txt face="caption" color="quiet">
+        {text}
+      </Txt>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, icon: { paddingTop: 2 } });

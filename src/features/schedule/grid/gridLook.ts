@@ -1,0 +1,34 @@
+import type { VoyageRecord } from '../../../lib/schedule/plan';
+import { shortTags } from '../../../lib/scheduleView/tags';
+import { labelCrew } from '../../../lib/voyage/names';
+import { space, TOUCH_DP } from '../../../theme/metrics';
+
+export const DATE_DP = 48;
+export const LINE_DP = 18;
+/** A cell narrower than this turns its two letters on their side. */
+export const TAG_DP = 17;
+/** A generous width for a letter of the grid's type, which hardly scales. */
+const LETTER_DP = 7;
+const SHORTEST_SWEDISH_HOURS = 4;
+
+/** The grid's measures at a width. Cells show names where every name fits a watch, and otherwise two letters. */
+export function gridLook({ voyage, crew, plan }: VoyageRecord, widthDp: number) {
+  const hourDp = (widthDp - DATE_DP) / 24;
+  const members = labelCrew(crew);
+  const tags = shortTags([...members.values()]);
+  const fits = (label: string, roomDp: number) => label.length * LETTER_DP + space.xs <= roomDp;
+  const watchDp = hourDp * (voyage.system === 'fixed' ? SHORTEST_SWEDISH_HOURS : voyage.watchHours);
+  const named = [...members.values()].every(({ label }) => fits(label, watchDp));
+  const lines = plan.slots.reduce((most, slot) => Math.max(most, slot.memberIds.length), 1);
+  return {
+    hourDp,
+    rowDp: Math.max(TOUCH_DP, lines * LINE_DP + space.sm),
+    tags,
+    labelOf(id: string, roomDp: number): string {
+      const label = members.get(id)?.label ?? '';
+      return named && fits(label, roomDp) ? label : (tags.get(id) ?? '');
+    },
+  };
+}
+
+export type GridLook = ReturnType<typeof gridLook>;

@@ -1,0 +1,72 @@
+import { StyleSheet, VirtualizedList } from 'react-native';
+
+import { useNow } from '../../../hooks/useNow';
+import { usePhoneZone } from '../../../hooks/usePhoneZone';
+import { useVoyage } from '../../../hooks/useVoyage';
+import { changeText } from '../../../i18n/historyWords';
+import { clockText } from '../../../i18n/timeWords';
+import { t } from '../../../i18n/translate';
+import type { HistoryEntry } from '../../../lib/schedule/plan';
+import { dateIn } from '../../../lib/time/zone';
+import { space } from '../../../theme/metrics';
+import { Banner } from '../../../ui/Banner';
+import { Empty } from '../../../ui/Empty';
+import { Row } from '../../../ui/Layout';
+import { Txt } from '../../../ui/Txt';
+import { DayHeading } from '../list/DayHeading';
+import { useUndo } from './useUndo';
+
+/** Every change, the newest first. */
+export function HistoryList() {
+  const record = useVoyage();
+  const { history } = record.plan;
+  const timeZone = usePhoneZone();
+  const today = dateIn(timeZone, useNow());
+  const last = useUndo(record);
+  const entryAt = (index: number) => history[history.length - 1 - index];
+
+  return (
+    <VirtualizedList<HistoryEntry>
+      tabIndex={0}
+      data={history}
+      getItemCount={() => history.length}
+      getItem={(_, index) => entryAt(index)!}
+      keyExtractor={(_, index) => String(history.length - index)}
+      windowSize={5}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        last && (
+          <Banner
+            tone="info"
+            icon="history"
+            title={t('schedule.history.last')}
+            text={last.text}
+            actions={[{ label: t('schedule.history.undo'), icon: 'undo', onPress: last.undo }]}
+          />
+        )
+      }
+      ListEmptyComponent={<Empty icon="history" title={t('schedule.history.empty')} text={t('schedule.history.emptyHint')} />}
+      renderItem={({ item: entry, index }) => {
+        const date = dateIn(timeZone, entry.at);
+        const newer = entryAt(index - 1);
+        return (
+          <>
+            {(!newer || dateIn(timeZone, newer.at) !== date) && <DayHeading date={date} today={today} first={!newer && !last} />}
+            <Row gap="md" style={styles.entry} testID="history-row">
+              <Txt face="strong" style={styles.time}>
+                {clockText(entry.at, timeZone)}
+              </Txt>
+              <Txt>{changeText(entry, record.crew, timeZone)}</Txt>
+            </Row>
+          </>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: space.lg },
+  entry: { alignItems: 'flex-start', paddingVertical: space.xs, paddingLeft: space.md },
+  time: { flexShrink: 0 },
+});

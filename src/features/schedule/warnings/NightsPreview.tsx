@@ -1,0 +1,49 @@
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useApp } from '../../../hooks/useApp';
+import { usePhoneZone } from '../../../hooks/usePhoneZone';
+import { namesText } from '../../../i18n/listWords';
+import { hoursText, refusalText } from '../../../i18n/scheduleWords';
+import { t } from '../../../i18n/translate';
+import type { VoyageRecord } from '../../../lib/schedule/plan';
+import { previewSharedNights } from '../../../lib/scheduleView/passes';
+import { corner, space } from '../../../theme/metrics';
+import { Card } from '../../../ui/Card';
+import { Txt } from '../../../ui/Txt';
+import { Waiting } from '../../../ui/Waiting';
+import { BeforeAfter } from '../BeforeAfter';
+import { useAfterPaint } from '../useAfterPaint';
+
+/** Of a large crew, so many with the most night hours and so many with the fewest. */
+const AT_EACH_END = 3;
+
+export function NightsPreview({ record }: { record: VoyageRecord }) {
+  const { clock } = useApp().services;
+  const timeZone = usePhoneZone();
+  const preview = useAfterPaint(useCallback(() => previewSharedNights(record, clock.now()), [record, clock]));
+  if (!preview) return <Waiting text={t('schedule.mend.working')} />;
+  if (!preview.ok) return <Txt>{refusalText(preview.refusal, record, timeZone)}</Txt>;
+
+  const { members, spreadMs } = preview;
+  const shown = members.filter((_, index) => index < AT_EACH_END || index >= members.length - AT_EACH_END);
+  return (
+    <Card testID="nights-preview" style={styles.card}>
+      <Txt face="overline" color="quiet">
+        {t('schedule.mend.nightHours')}
+      </Txt>
+      <BeforeAfter label={t('schedule.mend.spread')} values={spreadMs} textOf={hoursText} />
+      {shown.map(({ memberId, nightMs }) => (
+        <BeforeAfter key={memberId} label={namesText(record.crew, [memberId])} values={nightMs} textOf={hoursText} />
+      ))}
+      {shown.length < members.length && (
+        <Txt face="caption" color="quiet">
+          {t('schedule.mend.between', { count: members.length - shown.length })}
+        </Txt>
+      )}
+      {spreadMs.after >= spreadMs.before && <Txt>{t('schedule.mend.noBetter')}</Txt>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.xs, padding: space.md, borderRadius: corner.control } });
