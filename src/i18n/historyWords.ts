@@ -1,5 +1,5 @@
 import type { Change } from '../lib/schedule/change';
-import type { HistoryEntry } from '../lib/schedule/plan';
+import type { HistoryEntry, VoyageRecord } from '../lib/schedule/plan';
 import { daysBetween } from '../lib/scheduleView/grid';
 import { dateIn, type IsoDate } from '../lib/time/zone';
 import { membersOf } from '../lib/voyage/names';
@@ -72,3 +72,6 @@ export function changeText({ at, change }: HistoryEntry, crew: readonly CrewMemb
   }
   return describe(change);
 }
+
+export const newestChangeText = ({ crew, plan }: VoyageRecord, timeZone: string): string =>
+  changeText(plan.history.at(-1)!, crew, timeZone);

@@ -10,7 +10,10 @@ type Props = Omit<PressableProps, 'style'> & { label: string; lead: ReactNode; c
 
 export function MemberChip({ label, lead, chosen, ...rest }: Props) {
   const { colors } = useTheme();
-  const look = { backgroundColor: colors[chosen ? 'accent' : 'card'], borderColor: colors[chosen ? 'accent' : 'outline'] };
+  const look = {
+    backgroundColor: colors[chosen ? 'accent' : 'card'],
+    borderColor: colors[chosen ? 'accent' : 'outline'],
+  };
   return (
     <Touchable style={[styles.chip, look]} {...rest}>
       {lead}

@@ -25,7 +25,13 @@ export function NoSchedule() {
       />
       {warnings.map((warning) =>
         warning.code === 'needsTwo' ? (
-          <Button key={warning.code} look="secondary" icon="group" label={t('voyage.toCrew')} onPress={() => routes.navigate('Crew')} />
+          <Button
+            key={warning.code}
+            look="secondary"
+            icon="group"
+            label={t('voyage.toCrew')}
+            onPress={() => routes.navigate('Crew')}
+          />
         ) : (
           <WarningBanner key={warning.code} record={record} warning={warning} />
         ),

@@ -20,7 +20,10 @@ const VIEWS = ['list', 'grid', 'fairness', 'history'] as const;
 /** A schedule that has watches. On a wide screen the fairness table stands beside the list and the history. */
 export function ScheduleViews() {
   const wide = useIsWide();
-  const [{ view, date }, show] = useState<{ view: (typeof VIEWS)[number]; date: IsoDate | null }>({ view: 'list', date: null });
+  const [{ view, date }, show] = useState<{ view: (typeof VIEWS)[number]; date: IsoDate | null }>({
+    view: 'list',
+    date: null,
+  });
   const openDay = useCallback((day: IsoDate) => show({ view: 'list', date: day }), []);
 
   return (

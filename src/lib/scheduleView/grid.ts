@@ -9,7 +9,7 @@ export type GridCell = { slot: WatchSlot; fromHour: number; toHour: number };
 export const daysBetween = (first: IsoDate, second: IsoDate): number =>
   (Date.parse(second) - Date.parse(first)) / DAY_MS;
 
-/** The days that the watches touch, as the first and a count, so that none is worked out before it is drawn. */
+/** The days that the watches touch, as the first and a count. */
 export function gridDays(slots: readonly WatchSlot[], timeZone: string): { first: IsoDate; count: number } {
   const first = dateIn(timeZone, slots[0]!.startAt);
   return { first, count: daysBetween(first, dateIn(timeZone, slots.at(-1)!.endAt - 1)) + 1 };

@@ -72,7 +72,10 @@ export function* previewSharedNights(record: VoyageRecord, now: number): Work<Ni
     ok: true,
     spreadMs: { before: before.verdict.nightSpreadMs, after: after.verdict.nightSpreadMs },
     members: idsOf(watchkeepers(record))
-      .map((memberId) => ({ memberId, nightMs: { before: nightMs(before, memberId), after: nightMs(after, memberId) } }))
+      .map((memberId) => ({
+        memberId,
+        nightMs: { before: nightMs(before, memberId), after: nightMs(after, memberId) },
+      }))
       .sort((a, b) => b.nightMs.before - a.nightMs.before),
   };
 }

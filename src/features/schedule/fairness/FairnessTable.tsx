@@ -43,16 +43,30 @@ export function FairnessTable() {
       windowSize={5}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
-          <Banner tone={fair ? 'good' : 'caution'} icon="balance" title={t(`schedule.fairness.${verdict.code}`, spreads)} />
+          <Banner
+            tone={fair ? 'good' : 'caution'}
+            icon="balance"
+            title={t(`schedule.fairness.${verdict.code}`, spreads)}
+          />
           {advice.length > 0 && (
-            <Banner tone="caution" icon="hotel" title={t('schedule.rest.who', { names: tired })} text={t('schedule.rest.hint')} />
+            <Banner
+              tone="caution"
+              icon="hotel"
+              title={t('schedule.rest.who', { names: tired })}
+              text={t('schedule.rest.hint')}
+            />
           )}
         </Column>
       }
       ListFooterComponent={<Note icon="info-outline" text={t('schedule.fairness.note')} />}
       ListFooterComponentStyle={styles.footer}
       renderItem={({ item: row }) => (
-        <FairnessCard record={record} row={row} most={most} advice={advice.find((one) => one.memberId === row.memberId)} />
+        <FairnessCard
+          record={record}
+          row={row}
+          most={most}
+          advice={advice.find((one) => one.memberId === row.memberId)}
+        />
       )}
     />
   );

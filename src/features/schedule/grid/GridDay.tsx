@@ -27,7 +27,9 @@ type Props = {
 export const GridDay = memo(function GridDay({ record, date, timeZone, look, highlightedId, nowHour, onPress }: Props) {
   const { colors } = useTheme();
   const cells = cellsOn(record.plan.slots, date, timeZone);
-  const spoken = cells.map(({ slot }) => `${clockText(slot.startAt, timeZone)} ${namesText(record.crew, slot.memberIds)}`);
+  const spoken = cells.map(
+    ({ slot }) => `${clockText(slot.startAt, timeZone)} ${namesText(record.crew, slot.memberIds)}`,
+  );
   const dateInk = nowHour === null ? 'text' : 'good';
 
   return (
@@ -55,7 +57,11 @@ export const GridDay = memo(function GridDay({ record, date, timeZone, look, hig
         return (
           <View
             key={slot.startAt}
-            style={[styles.cell, place, { backgroundColor: colors[fill], borderColor: colors[lit ? 'accent' : 'outline'] }]}
+            style={[
+              styles.cell,
+              place,
+              { backgroundColor: colors[fill], borderColor: colors[lit ? 'accent' : 'outline'] },
+            ]}
           >
             {width >= TAG_DP / 2 &&
               slot.memberIds.map((id) => (
@@ -77,7 +83,15 @@ export const GridDay = memo(function GridDay({ record, date, timeZone, look, hig
 
 const styles = StyleSheet.create({
   date: { flex: 1, width: DATE_DP, justifyContent: 'center' },
-  cell: { position: 'absolute', top: 1, bottom: 1, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderRadius: 4 },
+  cell: {
+    position: 'absolute',
+    top: 1,
+    bottom: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 4,
+  },
   line: { height: LINE_DP, justifyContent: 'center', alignItems: 'center', minWidth: LINE_DP + 6 },
   turned: { transform: [{ rotate: '-90deg' }] },
   // Two ticks and no line, which would strike through a name.

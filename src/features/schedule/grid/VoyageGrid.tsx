@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View, VirtualizedList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
@@ -41,10 +41,12 @@ function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
   const [highlightedId, setHighlightedId] = useState(record.voyage.meMemberId);
   const look = useMemo(() => gridLook(record, widthDp), [record, widthDp]);
   const { first, count } = gridDays(record.plan.slots, timeZone);
+  const dates = useMemo(() => Array.from({ length: count }, (_, days) => shiftDate(first, days)), [first, count]);
   const today = currentIndex(record, now) < 0 ? null : dateIn(timeZone, now);
   const [opensAt] = useState(today ? Math.max(0, daysBetween(first, today) - DAYS_ABOVE_TODAY) : 0);
   const key = useMemo(
-    () => [...labelCrew(record.crew).values()].sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true })),
+    () =>
+      [...labelCrew(record.crew).values()].sort((a, b) => a.label.localeCompare(b.label, undefined, { numeric: true })),
     [record.crew],
   );
 
@@ -57,10 +59,8 @@ function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
           </Txt>
         ))}
       </Row>
-      <VirtualizedList<IsoDate>
-        data={record}
-        getItemCount={() => count}
-        getItem={(_, index) => shiftDate(first, index)}
+      <FlatList
+        data={dates}
         getItemLayout={(_, index) => ({ index, length: look.rowDp, offset: index * look.rowDp })}
         keyExtractor={(date) => date}
         initialScrollIndex={Math.min(opensAt, count - 1)}

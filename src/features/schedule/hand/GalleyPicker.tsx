@@ -19,7 +19,11 @@ export function GalleyPicker({ record, day, onDone }: { record: VoyageRecord; da
   const pick = ({ date }: DutyDay) =>
     confirmEdit(record, { kind: 'tradeGalley', dates: [day.date, date] }, t('schedule.hand.tradeYes'), onDone);
   return (
-    <Sheet title={t('schedule.hand.tradePick')} subtitle={factsText(cookOn(day).label, dateText(day.date))} scroll={false}>
+    <Sheet
+      title={t('schedule.hand.tradePick')}
+      subtitle={factsText(cookOn(day).label, dateText(day.date))}
+      scroll={false}
+    >
       <FlatList
         data={daysToTrade(record, day, now)}
         keyExtractor={({ date }) => date}

@@ -45,7 +45,9 @@ function WatchSheet({ record, slot, close }: { record: VoyageRecord; slot: Watch
 
   return (
     <Sheet title={watchText(slot, timeZone)}>
-      <Section title={t(members.some(({ id }) => id === voyage.meMemberId) ? 'schedule.why.mine' : 'schedule.why.title')}>
+      <Section
+        title={t(members.some(({ id }) => id === voyage.meMemberId) ? 'schedule.why.mine' : 'schedule.why.title')}
+      >
         {answers.map((answer) => (
           <Card key={answer.memberId} fill="page">
             <MemberLine member={labelCrew(crew).get(answer.memberId)!} note={standingText(answer)} />
@@ -54,7 +56,9 @@ function WatchSheet({ record, slot, close }: { record: VoyageRecord; slot: Watch
           </Card>
         ))}
         <Note icon="restaurant" text={galleyText(galleyDuring(slot, plan.days), crew)} />
-        {!coming && <Note icon="lock" text={t(open && slot.endAt > now ? 'schedule.why.frozen' : 'schedule.why.over')} />}
+        {!coming && (
+          <Note icon="lock" text={t(open && slot.endAt > now ? 'schedule.why.frozen' : 'schedule.why.over')} />
+        )}
       </Section>
       <Column gap="none">
         {coming && (

@@ -1,4 +1,5 @@
-import { StyleSheet, VirtualizedList } from 'react-native';
+import { useMemo } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
@@ -6,7 +7,6 @@ import { useVoyage } from '../../../hooks/useVoyage';
 import { changeText } from '../../../i18n/historyWords';
 import { clockText } from '../../../i18n/timeWords';
 import { t } from '../../../i18n/translate';
-import type { HistoryEntry } from '../../../lib/schedule/plan';
 import { dateIn } from '../../../lib/time/zone';
 import { space } from '../../../theme/metrics';
 import { Banner } from '../../../ui/Banner';
@@ -23,14 +23,12 @@ export function HistoryList() {
   const timeZone = usePhoneZone();
   const today = dateIn(timeZone, useNow());
   const last = useUndo(record);
-  const entryAt = (index: number) => history[history.length - 1 - index];
+  const entries = useMemo(() => [...history].reverse(), [history]);
 
   return (
-    <VirtualizedList<HistoryEntry>
+    <FlatList
       tabIndex={0}
-      data={history}
-      getItemCount={() => history.length}
-      getItem={(_, index) => entryAt(index)!}
+      data={entries}
       keyExtractor={(_, index) => String(history.length - index)}
       windowSize={5}
       contentContainerStyle={styles.list}
@@ -45,13 +43,17 @@ export function HistoryList() {
           />
         )
       }
-      ListEmptyComponent={<Empty icon="history" title={t('schedule.history.empty')} text={t('schedule.history.emptyHint')} />}
+      ListEmptyComponent={
+        <Empty icon="history" title={t('schedule.history.empty')} text={t('schedule.history.emptyHint')} />
+      }
       renderItem={({ item: entry, index }) => {
         const date = dateIn(timeZone, entry.at);
-        const newer = entryAt(index - 1);
+        const newer = entries[index - 1];
         return (
           <>
-            {(!newer || dateIn(timeZone, newer.at) !== date) && <DayHeading date={date} today={today} first={!newer && !last} />}
+            {(!newer || dateIn(timeZone, newer.at) !== date) && (
+              <DayHeading date={date} today={today} first={!newer && !last} />
+            )}
             <Row gap="md" style={styles.entry} testID="history-row">
               <Txt face="strong" style={styles.time}>
                 {clockText(entry.at, timeZone)}

@@ -1,5 +1,5 @@
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
-import { changeText } from '../../../i18n/historyWords';
+import { changeText, newestChangeText } from '../../../i18n/historyWords';
 import type { VoyageRecord } from '../../../lib/schedule/plan';
 import { useScheduleEdit } from '../useScheduleEdit';
 
@@ -9,6 +9,5 @@ export function useUndo({ voyage, crew, plan }: VoyageRecord) {
   const change = useScheduleEdit();
   const step = plan.undo.at(-1);
   if (!step || voyage.status === 'finished') return null;
-  const doneText = (after: VoyageRecord) => changeText(after.plan.history.at(-1)!, after.crew, timeZone);
-  return { step, text: changeText(step, crew, timeZone), undo: () => change(voyage.id, { kind: 'undo' }, doneText) };
+  return { step, text: changeText(step, crew, timeZone), undo: () => change(voyage.id, { kind: 'undo' }, newestChangeText) };
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, VirtualizedList, type ScrollViewProps } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
 import { namesText } from '../../../i18n/listWords';
@@ -40,6 +40,7 @@ export function WatchList(props: Props) {
   const timeZone = usePhoneZone();
   const [earlierAt, setEarlierAt] = useState<number | null>(null);
   const top = Math.max(floor, earlierAt === null ? opensAt : countBegun(slots, earlierAt) - 1);
+  const shown = useMemo(() => slots.slice(top), [slots, top]);
   const current = slots[currentIndex(record, now)];
 
   function showEarlier() {
@@ -52,7 +53,10 @@ export function WatchList(props: Props) {
     const bosun = bosunOn(record, date, timeZone);
     const note =
       bosun &&
-      t('schedule.list.bosun', { span: spanText(bosun.span, timeZone), name: namesText(record.crew, [bosun.memberId]) });
+      t('schedule.list.bosun', {
+        span: spanText(bosun.span, timeZone),
+        name: namesText(record.crew, [bosun.memberId]),
+      });
     return (
       <DayHeading date={date} today={dateIn(timeZone, now)} note={note ?? undefined} first={first}>
         {first && top > floor && (
@@ -68,11 +72,9 @@ export function WatchList(props: Props) {
   }
 
   return (
-    <VirtualizedList<WatchSlot>
+    <FlatList
       key={earlierAt}
-      data={slots}
-      getItemCount={() => Math.max(0, slots.length - top)}
-      getItem={(_, index) => slots[top + index]!}
+      data={shown}
       keyExtractor={({ startAt }) => String(startAt)}
       initialNumToRender={10}
       windowSize={5}
@@ -80,7 +82,7 @@ export function WatchList(props: Props) {
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item: slot, index }) => {
-        const before = index === 0 ? undefined : slots[top + index - 1];
+        const before = shown[index - 1];
         const opensDay = !before || dateIn(timeZone, before.startAt) !== dateIn(timeZone, slot.startAt);
         return (
           <>

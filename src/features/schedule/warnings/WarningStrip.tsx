@@ -21,7 +21,10 @@ export function WarningStrip({ record, warnings }: { record: VoyageRecord; warni
   if (!first) return null;
   const loud = first.code === 'alone';
   const { ink, fill } = tones[loud ? 'danger' : 'caution'];
-  const detail = factsText(mendFor(first)?.label, others.length > 0 && t('schedule.mend.others', { count: others.length }));
+  const detail = factsText(
+    mendFor(first)?.label,
+    others.length > 0 && t('schedule.mend.others', { count: others.length }),
+  );
 
   const showAll = () =>
     presentSheet((close) => (
