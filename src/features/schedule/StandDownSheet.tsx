@@ -57,7 +57,11 @@ export function StandDownSheet({ record, member, onDone }: Props) {
           <Row key={pair[0]}>
             {pair.map((hours) => (
               <Column key={hours} grow>
-                <Button look="secondary" label={t('schedule.standDown.forHours', { hours })} onPress={() => standDown(hours)} />
+                <Button
+                  look="secondary"
+                  label={t('schedule.standDown.forHours', { hours })}
+                  onPress={() => standDown(hours)}
+                />
               </Column>
             ))}
           </Row>

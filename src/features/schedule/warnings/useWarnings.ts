@@ -12,5 +12,6 @@ const STEP_MS = 15 * MINUTE_MS;
 
 export function useWarnings(record: VoyageRecord): PlanWarning[] {
   const now = useNow(STEP_MS, record);
-  return useAfterPaint(useCallback(() => findWarnings(record, now), [record, now])) ?? [];
+  const find = useCallback(() => findWarnings(record, now), [record, now]);
+  return useAfterPaint(find) ?? [];
 }
