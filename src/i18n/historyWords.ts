@@ -1,26 +1,21 @@
 import type { Change } from '../lib/schedule/change';
 import type { HistoryEntry, VoyageRecord } from '../lib/schedule/plan';
-import { daysBetween } from '../lib/scheduleView/grid';
 import { dateIn, type IsoDate } from '../lib/time/zone';
 import { membersOf } from '../lib/voyage/names';
 import type { CrewMember } from '../lib/voyage/voyage';
 import { listText } from './listWords';
-import { fewText, fieldText } from './scheduleWords';
-import { clockText, dateText, zoneText } from './timeWords';
+import { fewText, fieldText, nearDayText, nearMomentText } from './scheduleWords';
+import { clockText, zoneText } from './timeWords';
 import { t } from './translate';
 
 const MOST_JOINERS_NAMED = 5;
-const DAYS_A_WEEKDAY_IS_CLEAR = 6;
 
 /** "Anna and Ben swapped Tuesday 02:00 and 05:00". Weekdays are counted from the entry's own day. */
 export function changeText({ at, change }: HistoryEntry, crew: readonly CrewMember[], timeZone: string): string {
   const labels = (ids: string[]) => membersOf(crew, ids).map(({ label }) => label);
   const who = (...ids: string[]) => labels(ids).join(' & ');
-  const day = (date: IsoDate) => {
-    const ahead = daysBetween(dateIn(timeZone, at), date);
-    return dateText(date, ahead >= 0 && ahead <= DAYS_A_WEEKDAY_IS_CLEAR ? 'weekday' : 'day');
-  };
-  const moment = (time: number) => `${day(dateIn(timeZone, time))} ${clockText(time, timeZone)}`;
+  const day = (date: IsoDate) => nearDayText(date, dateIn(timeZone, at));
+  const moment = (time: number) => nearMomentText(time, at, timeZone);
 
   function describe(what: Change): string {
     switch (what.kind) {

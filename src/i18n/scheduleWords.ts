@@ -4,15 +4,17 @@ import type { Refusal } from '../lib/schedule/edit';
 import type { Span } from '../lib/schedule/lookup';
 import type { VoyageRecord } from '../lib/schedule/plan';
 import type { PlanWarning } from '../lib/schedule/warnings';
+import { daysBetween } from '../lib/scheduleView/grid';
 import { HOUR_MS } from '../lib/time/spans';
-import { dateIn } from '../lib/time/zone';
+import { dateIn, type IsoDate } from '../lib/time/zone';
 import { scheduleEn } from './en/schedule';
 import { listText, namesText } from './listWords';
 import { numberText } from './numberWords';
-import { dateText, momentText, spanText } from './timeWords';
+import { clockText, dateText, momentText, spanText } from './timeWords';
 import { t } from './translate';
 
 const MOST_MOVED_NAMED = 2;
+const DAYS_A_WEEK = 7;
 
 /** "54 h" or "7.5 h": sums of watches are compared in hours, however many days they make. */
 export function hoursText(ms: number): string {
@@ -23,6 +25,16 @@ export function hoursText(ms: number): string {
 /** "Tue 1 Jun 14:00–17:00". */
 export const watchText = (span: Span, timeZone: string): string =>
   `${dateText(dateIn(timeZone, span.startAt))} ${spanText(span, timeZone)}`;
+
+/** "Tuesday" within a week from `today`, and otherwise "Tue 1 Jun". */
+export function nearDayText(date: IsoDate, today: IsoDate): string {
+  const ahead = daysBetween(today, date);
+  return dateText(date, ahead >= 0 && ahead < DAYS_A_WEEK ? 'weekday' : 'day');
+}
+
+/** "Tuesday 02:00", as seen from `now`. */
+export const nearMomentText = (at: number, now: number, timeZone: string): string =>
+  `${nearDayText(dateIn(timeZone, at), dateIn(timeZone, now))} ${clockText(at, timeZone)}`;
 
 /** "Anna, Ben and 3 more". */
 export function fewText<Item>(items: readonly Item[], most: number, textOf: (item: Item) => string): string {
@@ -83,7 +95,7 @@ export function movedText(before: VoyageRecord, after: VoyageRecord, now: number
   const sentences = (['added', 'gone'] as const)
     .filter((side) => moved[side].length > 0)
     .map((side) => {
-      const times = fewText(moved[side], MOST_MOVED_NAMED, (span) => watchText(span, timeZone));
+      const times = fewText(moved[side], MOST_MOVED_NAMED, ({ startAt }) => nearMomentText(startAt, now, timeZone));
       return t(`schedule.moved.${side}`, { times });
     });
   return sentences.length === 0 ? null : [t('schedule.moved.title'), ...sentences].join(' ');

@@ -17,6 +17,11 @@ export function dayTitleText(date: IsoDate, today: IsoDate): string {
   return factsText(near && t(`schedule.list.${near}`), dateText(date));
 }
 
+export const daysText = (count: number): string => t('schedule.fairness.days', { count });
+
+/** A shortest rest, which takes two watches to have. */
+export const restText = (ms: number | null): string => (ms === null ? '–' : hoursText(ms));
+
 export function galleyText(galley: Galley, crew: readonly CrewMember[]): string {
   return t(`schedule.list.${galley.code}`, 'memberId' in galley ? { name: namesText(crew, [galley.memberId]) } : {});
 }

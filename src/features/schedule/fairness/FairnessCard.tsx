@@ -5,7 +5,7 @@ import { factsText } from '../../../i18n/listWords';
 import { hoursText } from '../../../i18n/scheduleWords';
 import { durationText } from '../../../i18n/timeWords';
 import { t } from '../../../i18n/translate';
-import { adviceText } from '../../../i18n/turnWords';
+import { adviceText, daysText, restText } from '../../../i18n/turnWords';
 import type { FairnessRow } from '../../../lib/schedule/fairness';
 import type { VoyageRecord } from '../../../lib/schedule/plan';
 import type { RestAdvice } from '../../../lib/schedule/restAdvice';
@@ -23,7 +23,6 @@ import { Note } from '../Note';
 type Props = { record: VoyageRecord; row: FairnessRow; most: BarScale; advice?: RestAdvice };
 
 const shareOf = (value: number, most: number) => (most === 0 ? 0 : value / most);
-const daysText = (count: number) => t('schedule.fairness.days', { count });
 
 export function FairnessCard({ record, row, most, advice }: Props) {
   const timeZone = usePhoneZone();
@@ -35,7 +34,7 @@ export function FairnessCard({ record, row, most, advice }: Props) {
     { key: 'bosun', text: daysText(bosunDays), share: shareOf(bosunDays, most.bosunDays) },
     {
       key: 'rest',
-      text: shortestRestMs === null ? '–' : hoursText(shortestRestMs),
+      text: restText(shortestRestMs),
       share: shareOf(shortestRestMs ?? 0, most.restMs),
     },
   ] as const;
@@ -45,30 +44,30 @@ export function FairnessCard({ record, row, most, advice }: Props) {
     <Card testID="fairness-row" style={styles.card}>
       <Row>
         <Avatar member={member} />
-        <Row wrap grow>
-          <Txt face="button">{member.label}</Txt>
-          {member.id === record.voyage.meMemberId && <Pill label={t('watch.you')} tone="info" icon="star" />}
-          {member.leftAt !== null && <Pill label={t('schedule.fairness.left')} />}
-        </Row>
+        <Column gap="none" grow>
+          <Row wrap style={styles.name}>
+            <Txt face="button">{member.label}</Txt>
+            {member.id === record.voyage.meMemberId && <Pill label={t('watch.you')} tone="info" icon="star" />}
+            {member.leftAt !== null && <Pill label={t('schedule.fairness.left')} />}
+          </Row>
+          <Txt face="caption" color="quiet">
+            {factsText(
+              t('schedule.fairness.stood', { hours: hoursText(stoodMs) }),
+              plannedMs > 0 && t('schedule.fairness.planned', { hours: hoursText(plannedMs) }),
+            )}
+          </Txt>
+        </Column>
         <Txt face="heading">{hoursText(stoodMs + plannedMs)}</Txt>
       </Row>
-      <Column gap="xs">
-        <Bar
-          parts={[
-            { share: shareOf(stoodMs, most.deckMs), color: 'text' },
-            { share: shareOf(plannedMs, most.deckMs), color: 'accent' },
-          ]}
-        />
-        <Txt face="caption" color="quiet">
-          {factsText(
-            t('schedule.fairness.stood', { hours: hoursText(stoodMs) }),
-            plannedMs > 0 && t('schedule.fairness.planned', { hours: hoursText(plannedMs) }),
-          )}
-        </Txt>
-      </Column>
-      <Row wrap style={styles.figures}>
+      <Bar
+        parts={[
+          { share: shareOf(stoodMs, most.deckMs), color: 'text' },
+          { share: shareOf(plannedMs, most.deckMs), color: 'accent' },
+        ]}
+      />
+      <Row wrap>
         {shown.map(({ key, text, share }) => (
-          <Column key={key} gap="none" style={[styles.figure, { minWidth: shown.length > 3 ? '45%' : '28%' }]}>
+          <Column key={key} gap="none" style={styles.figure}>
             <Txt face="caption" color="quiet">
               {t(`schedule.fairness.${key}`)}
             </Txt>
@@ -90,6 +89,6 @@ export function FairnessCard({ record, row, most, advice }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm, marginBottom: space.sm },
-  figures: { alignItems: 'flex-end' },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  name: { rowGap: 0 },
+  figure: { flexGrow: 1, minWidth: 52, maxWidth: '100%' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { namesText } from '../../../i18n/listWords';
 import { clockText, dateText } from '../../../i18n/timeWords';
 import { t } from '../../../i18n/translate';
-import type { VoyageRecord } from '../../../lib/schedule/plan';
+import type { VoyageRecord, WatchSlot } from '../../../lib/schedule/plan';
 import { cellsOn } from '../../../lib/scheduleView/grid';
 import type { IsoDate } from '../../../lib/time/zone';
 import type { ColourName } from '../../../theme/palettes';
@@ -19,18 +19,17 @@ type Props = {
   timeZone: string;
   look: GridLook;
   highlightedId: string | null;
-  /** What the clock shows, on today's row. */
-  nowHour: number | null;
+  /** The watch in progress, on today's row only. */
+  current: WatchSlot | undefined;
   onPress: (date: IsoDate) => void;
 };
 
-export const GridDay = memo(function GridDay({ record, date, timeZone, look, highlightedId, nowHour, onPress }: Props) {
+export const GridDay = memo(function GridDay({ record, date, timeZone, look, highlightedId, current, onPress }: Props) {
   const { colors } = useTheme();
   const cells = cellsOn(record.plan.slots, date, timeZone);
   const spoken = cells.map(
     ({ slot }) => `${clockText(slot.startAt, timeZone)} ${namesText(record.crew, slot.memberIds)}`,
   );
-  const dateInk = nowHour === null ? 'text' : 'good';
 
   return (
     <Touchable
@@ -41,10 +40,10 @@ export const GridDay = memo(function GridDay({ record, date, timeZone, look, hig
       testID="grid-row"
     >
       <View style={styles.date}>
-        <Txt face="tiny" color={nowHour === null ? 'quiet' : dateInk}>
-          {dateText(date, 'shortWeekday')}
+        <Txt face="tiny" color={current ? 'good' : 'quiet'}>
+          {current ? t('schedule.list.today') : dateText(date, 'shortWeekday')}
         </Txt>
-        <Txt face="tiny" color={dateInk} numberOfLines={1}>
+        <Txt face="tiny" color={current ? 'good' : 'text'} numberOfLines={1}>
           {dateText(date).replace(/^\S+ /, '')}
         </Txt>
       </View>
@@ -59,8 +58,12 @@ export const GridDay = memo(function GridDay({ record, date, timeZone, look, hig
             key={slot.startAt}
             style={[
               styles.cell,
+              slot === current && styles.current,
               place,
-              { backgroundColor: colors[fill], borderColor: colors[lit ? 'accent' : 'outline'] },
+              {
+                backgroundColor: colors[fill],
+                borderColor: colors[slot === current ? 'text' : lit ? 'accent' : 'outline'],
+              },
             ]}
           >
             {width >= TAG_DP / 2 &&
@@ -74,9 +77,6 @@ export const GridDay = memo(function GridDay({ record, date, timeZone, look, hig
           </View>
         );
       })}
-      {nowHour !== null && (
-        <View style={[styles.now, { left: DATE_DP + nowHour * look.hourDp - 1, borderColor: colors.good }]} />
-      )}
     </Touchable>
   );
 });
@@ -94,6 +94,5 @@ const styles = StyleSheet.create({
   },
   line: { height: LINE_DP, justifyContent: 'center', alignItems: 'center', minWidth: LINE_DP + 6 },
   turned: { transform: [{ rotate: '-90deg' }] },
-  // Two ticks and no line, which would strike through a name.
-  now: { position: 'absolute', top: 0, bottom: 0, width: 3, borderTopWidth: 9, borderBottomWidth: 9 },
+  current: { borderWidth: 2 },
 });

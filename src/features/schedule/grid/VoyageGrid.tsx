@@ -8,7 +8,7 @@ import { t } from '../../../i18n/translate';
 import { daysBetween, gridDays } from '../../../lib/scheduleView/grid';
 import { currentIndex } from '../../../lib/scheduleView/timeline';
 import { MINUTE_MS } from '../../../lib/time/spans';
-import { dateIn, hourIn, shiftDate, type IsoDate } from '../../../lib/time/zone';
+import { dateIn, shiftDate, type IsoDate } from '../../../lib/time/zone';
 import { labelCrew } from '../../../lib/voyage/names';
 import { space } from '../../../theme/metrics';
 import { Column, Row } from '../../../ui/Layout';
@@ -37,12 +37,13 @@ export function VoyageGrid(props: Props) {
 function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
   const record = useVoyage();
   const timeZone = usePhoneZone();
-  const now = useNow(5 * MINUTE_MS, record);
+  const now = useNow(MINUTE_MS, record);
   const [highlightedId, setHighlightedId] = useState(record.voyage.meMemberId);
   const look = useMemo(() => gridLook(record, widthDp), [record, widthDp]);
   const { first, count } = gridDays(record.plan.slots, timeZone);
   const dates = useMemo(() => Array.from({ length: count }, (_, days) => shiftDate(first, days)), [first, count]);
-  const today = currentIndex(record, now) < 0 ? null : dateIn(timeZone, now);
+  const current = record.plan.slots[currentIndex(record, now)];
+  const today = current && dateIn(timeZone, now);
   const [opensAt] = useState(today ? Math.max(0, daysBetween(first, today) - DAYS_ABOVE_TODAY) : 0);
   const key = useMemo(
     () =>
@@ -72,7 +73,7 @@ function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
             timeZone={timeZone}
             look={look}
             highlightedId={highlightedId}
-            nowHour={date === today ? hourIn(timeZone, now) : null}
+            current={date === today ? current : undefined}
             onPress={onOpenDay}
           />
         )}

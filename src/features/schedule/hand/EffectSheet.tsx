@@ -6,6 +6,7 @@ import { listText } from '../../../i18n/listWords';
 import { hoursText, refusalText, warningText, watchText } from '../../../i18n/scheduleWords';
 import { dateText } from '../../../i18n/timeWords';
 import { t } from '../../../i18n/translate';
+import { daysText, restText } from '../../../i18n/turnWords';
 import type { Edit } from '../../../lib/schedule/edit';
 import type { VoyageRecord } from '../../../lib/schedule/plan';
 import { previewHandEdit, type MemberPreview } from '../../../lib/scheduleView/passes';
@@ -64,9 +65,6 @@ function EffectSheet({ record, edit, label, onMade }: Props) {
     </Sheet>
   );
 }
-
-const restText = (ms: number | null) => (ms === null ? '–' : hoursText(ms));
-const daysText = (count: number) => t('schedule.fairness.days', { count });
 
 function MemberCard({ record, effect, galley }: { record: VoyageRecord; effect: MemberPreview; galley: boolean }) {
   const timeZone = usePhoneZone();

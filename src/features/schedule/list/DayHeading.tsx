@@ -11,7 +11,7 @@ type Props = { date: IsoDate; today: IsoDate; note?: string; first: boolean; chi
 
 export function DayHeading({ date, today, note, first, children }: Props) {
   return (
-    <Row wrap style={[styles.row, !first && styles.apart, !children && styles.padded]}>
+    <Row wrap style={[styles.row, !first && styles.apart]}>
       <Column style={styles.title}>
         <Section title={dayTitleText(date, today)} note={note} />
       </Column>
@@ -23,6 +23,6 @@ export function DayHeading({ date, today, note, first, children }: Props) {
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between', rowGap: 0 },
   apart: { marginTop: space.sm },
-  padded: { paddingVertical: space.sm },
-  title: { flexShrink: 1 },
+
+  title: { flexShrink: 1, paddingVertical: space.sm },
 });
