@@ -51,10 +51,10 @@ export function createAutoLog({ services, lifecycle, vault, voyages, tracking, s
 
   async function writeTrack(voyageId: string, edits: TrackEdits) {
     for (const [day, changes] of byDay(edits, ([at]) => at)) {
-      await shelf.editTrack(voyageId, day, (stored) => {
-        const added = changes.flatMap(([, point]) => point ?? []);
-        return [...stored.filter(({ at }) => !edits.has(at)), ...added].sort((a, b) => a.at - b.at);
-      });
+      const added = changes.flatMap(([, point]) => point ?? []);
+      const edit = (stored: TrackPoint[]) =>
+        [...stored.filter(({ at }) => !edits.has(at)), ...added].sort((a, b) => a.at - b.at);
+      await shelf.editTrack(voyageId, day, edit, Math.min(...changes.map(([at]) => at)));
     }
   }
 
@@ -104,7 +104,9 @@ export function createAutoLog({ services, lifecycle, vault, voyages, tracking, s
     if (justChanged && lifecycle.state.getState().inFront) lifecycle.spawn(tracking.locate());
     // Yesterday's last minutes may still change, so each day sums up the one before that.
     const settled = dayOf(held.loggedUntil) - 1;
-    if (settled > 0 && dayOf(loggedUntil) > settled + 1) await shelf.summaries(id, [settled], dayOf(now));
+    if (settled < 0 || dayOf(loggedUntil) === settled + 1) return;
+    await shelf.editTrack(id, settled, (track) => track);
+    await shelf.summaries(id, [settled], dayOf(now));
   }
 
   const log = (fixes: Fix[]) =>

@@ -19,6 +19,8 @@ export const logPrefix = (voyageId: string) => `${voyagePrefix(voyageId)}log/`;
 export const logKeys = {
   entries: (voyageId: string, day: number) => `${logPrefix(voyageId)}entries/${day}`,
   track: (voyageId: string, day: number) => `${logPrefix(voyageId)}track/${day}`,
+  /** The newest points of a day's track. From its first point on, it takes the place of the track. */
+  tail: (voyageId: string, day: number) => `${logPrefix(voyageId)}tail/${day}`,
   summaries: (voyageId: string, day: number) => `${logPrefix(voyageId)}summaries/${Math.floor(day / DAYS_A_BLOCK)}`,
   recorder: (voyageId: string) => `${logPrefix(voyageId)}recorder`,
 };

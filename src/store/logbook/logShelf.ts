@@ -4,11 +4,18 @@ import { packTrack, unpackTrack } from '../../lib/log/packing';
 import { sketchOf } from '../../lib/log/sketch';
 import { tallyOf } from '../../lib/log/totals';
 import type { TrackPoint } from '../../lib/log/track';
-import type { RecordFormat } from '../storage/recordFormat';
 import type { Desk, Vault } from '../storage/vault';
 import { daysIn, entriesFormat, logKeys, logPrefix, summariesFormat, trackFormat, type DaySummary } from './logRecords';
 
 type StoredDay = Log & { day: number; damaged: boolean };
+type Write = () => Promise<void>;
+
+/** A fix rewrites only the tail, and the day's whole track is written about once an hour. */
+const TAIL = { shortest: 3, longest: 32 };
+
+function withTail(packed: number[] | undefined, tail: TrackPoint[]): TrackPoint[] {
+  return [...unpackTrack(packed ?? []).filter(({ at }) => at < (tail[0]?.at ?? Infinity)), ...tail];
+}
 
 /** The log in storage: each day's entries and track, and summaries that are made from them when they are missing. */
 export function createLogShelf(vault: Vault, onChange: (voyageId: string) => void) {
@@ -27,32 +34,33 @@ export function createLogShelf(vault: Vault, onChange: (voyageId: string) => voi
   const dropSummaryLater = (voyageId: string, day: number) =>
     void vault.batch(logKeys.summaries(voyageId, day), (desk) => dropSummary(desk, voyageId, day));
 
-  function change<Item>(part: 'entries' | 'track', format: RecordFormat<Item[]>) {
-    return (voyageId: string, day: number, edit: (stored: Item[]) => Item[]) => {
-      const key = logKeys[part](voyageId, day);
-      return vault.batch(key, async (desk) => {
-        const stored = (await desk.get(key, format)) ?? [];
-        const edited = edit(stored);
-        if (edited.length === stored.length && edited.every((item, index) => item === stored[index])) return;
-        writes++;
-        // The summary goes first, so that dying in between leaves none that is out of date.
-        await dropSummary(desk, voyageId, day).catch(() => dropSummaryLater(voyageId, day));
-        await (edited.length > 0 ? desk.put(format, [[key, edited]]) : desk.remove([key]));
-        onChange(voyageId);
-      });
-    };
+  /** `job` reads, and returns the write to be done, or null if nothing has changed. */
+  function change(lane: string, voyageId: string, day: number, job: (desk: Desk) => Promise<Write | null>) {
+    return vault.batch(lane, async (desk) => {
+      const write = await job(desk);
+      if (!write) return;
+      writes++;
+      // The summary goes first, so that dying in between leaves none that is out of date.
+      await dropSummary(desk, voyageId, day).catch(() => dropSummaryLater(voyageId, day));
+      await write();
+      onChange(voyageId);
+    });
   }
-  const changeEntries = change('entries', entriesFormat);
-  const changeTrack = change('track', trackFormat);
 
   async function read(voyageId: string, days: readonly number[]): Promise<StoredDay[]> {
-    const keysOf = (part: 'entries' | 'track') => days.map((day) => logKeys[part](voyageId, day));
-    const entries = await vault.readMany(keysOf('entries'), entriesFormat);
-    const tracks = await vault.readMany(keysOf('track'), trackFormat);
+    const keysOf = (part: 'entries' | 'track' | 'tail') => days.map((day) => logKeys[part](voyageId, day));
+    // Queued together, so that no write comes between them.
+    const parts = await Promise.all([
+      vault.readMany(keysOf('entries'), entriesFormat),
+      vault.readMany(keysOf('track'), trackFormat),
+      vault.readMany(keysOf('tail'), trackFormat),
+    ]);
+    const [entries, tracks, tails] = parts;
     return days.map((day, index) => {
-      const damaged = [entries[index], tracks[index]].some((one) => one?.state !== 'found' && one?.state !== 'missing');
+      const damaged = parts.some((part) => part[index]?.state !== 'found' && part[index]?.state !== 'missing');
       if (damaged) dropSummaryLater(voyageId, day);
-      return { day, damaged, entries: entries[index]?.value ?? [], track: unpackTrack(tracks[index]?.value ?? []) };
+      const track = withTail(tracks[index]?.value, unpackTrack(tails[index]?.value ?? []));
+      return { day, damaged, entries: entries[index]?.value ?? [], track };
     });
   }
 
@@ -81,11 +89,28 @@ export function createLogShelf(vault: Vault, onChange: (voyageId: string) => voi
     },
 
     /** Edits run when their turn comes, and again if the write fails. They resolve false until it is stored. */
-    editEntries: (voyageId: string, day: number, edit: (stored: LogEntry[]) => LogEntry[]) =>
-      changeEntries(voyageId, day, (stored) => [...edit(stored)].sort(inLogOrder)),
+    editEntries(voyageId: string, day: number, edit: (stored: LogEntry[]) => LogEntry[]) {
+      const key = logKeys.entries(voyageId, day);
+      return change(key, voyageId, day, async (desk) => {
+        const stored = (await desk.get(key, entriesFormat)) ?? [];
+        const edited = [...edit(stored)].sort(inLogOrder);
+        if (edited.length === stored.length && edited.every((entry, index) => entry === stored[index])) return null;
+        return () => (edited.length > 0 ? desk.put(entriesFormat, [[key, edited]]) : desk.remove([key]));
+      });
+    },
 
-    editTrack: (voyageId: string, day: number, edit: (stored: TrackPoint[]) => TrackPoint[]) =>
-      changeTrack(voyageId, day, (stored) => packTrack(edit(unpackTrack(stored)))),
+    /** An edit that touches nothing before `from` may be given only the tail. Without `from`, no tail is left. */
+    editTrack(voyageId: string, day: number, edit: (stored: TrackPoint[]) => TrackPoint[], from?: number) {
+      const [key, tailKey] = [logKeys.track(voyageId, day), logKeys.tail(voyageId, day)];
+      return change(key, voyageId, day, async (desk) => {
+        const put = (where: string, track: TrackPoint[]) =>
+          track.length > 0 ? desk.put(trackFormat, [[where, packTrack(track)]]) : desk.remove([where]);
+        const tail = unpackTrack((await desk.get(tailKey, trackFormat)) ?? []);
+        if (tail[0] && tail[0].at < (from ?? 0) && tail.length < TAIL.longest) return () => put(tailKey, edit(tail));
+        const track = edit(withTail(await desk.get(key, trackFormat), tail));
+        return () => put(key, track).then(() => put(tailKey, from ? track.slice(-TAIL.shortest) : []));
+      });
+    },
 
     /** A summary of each day. Those that had to be made are stored, except for `today`, which is still changing. */
     async summaries(voyageId: string, days: readonly number[], today: number): Promise<DaySummary[]> {
