@@ -12,7 +12,7 @@ import { voyagePrefix } from '../voyages/voyageKeys';
 export const dayOf = (at: number) => Math.floor(at / DAY_MS);
 
 /** iOS rewrites all its small values with each write, so the summaries of many days share one large one. */
-const DAYS_A_BLOCK = 32;
+const DAYS_A_BLOCK = 8;
 
 export const logPrefix = (voyageId: string) => `${voyagePrefix(voyageId)}log/`;
 

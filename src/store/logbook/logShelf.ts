@@ -10,8 +10,8 @@ import { daysIn, entriesFormat, logKeys, logPrefix, summariesFormat, trackFormat
 type StoredDay = Log & { day: number; damaged: boolean };
 type Write = () => Promise<void>;
 
-/** A fix rewrites only the tail, and the day's whole track is written about once an hour. */
-const TAIL = { shortest: 3, longest: 32 };
+/** A fix rewrites only the tail, and the day's whole track is written every hour or two. */
+const TAIL = { shortest: 3, longest: 48 };
 
 function withTail(packed: number[] | undefined, tail: TrackPoint[]): TrackPoint[] {
   return [...unpackTrack(packed ?? []).filter(({ at }) => at < (tail[0]?.at ?? Infinity)), ...tail];
