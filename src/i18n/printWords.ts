@@ -60,7 +60,7 @@ function crewTable(record: VoyageRecord, now: number): Poster['crew'] {
 
 function posterDay({ voyage, crew }: VoyageRecord, { date, duties, slots }: AgendaDay): PosterDay {
   const duty = (key: 'galley' | 'bosun', id?: string | null) =>
-    id && t(`schedule.list.${key}`, { name: namesText(crew, [id]) });
+    id && t(`print.${key}`, { name: namesText(crew, [id]) });
   return {
     date: dateText(date),
     duties: factsText(duty('galley', duties?.galleyMemberId), duty('bosun', duties?.bosunMemberId)),

@@ -1,11 +1,7 @@
-import type { MovedWatches } from '../lib/schedule/compare';
 import { MAX_FILE_MB } from '../lib/transfer/format';
 import type { FileFault } from '../lib/transfer/readVoyageFile';
-import { fewText, watchText } from './scheduleWords';
 import { dateText, momentText } from './timeWords';
 import { t } from './translate';
-
-const MOST_WATCHES_NAMED = 6;
 
 /** These say themselves what to do. For the rest, only the sender can help. */
 const USER_CAN_MEND = ['unreadable', 'tooLarge', 'empty', 'notAVoyage', 'notUtf8', 'newerVersion'];
@@ -28,15 +24,4 @@ export function newerText(fileAt: number, phoneAt: number, timeZone: string): st
     phone: momentText(phoneAt, timeZone),
   });
   return `${t(fileAt > phoneAt ? 'transfer.twin.fileNewer' : 'transfer.twin.phoneNewer')}\n${times}`;
-}
-
-/** Empty if none has moved. */
-export function movedWatchesText(moved: MovedWatches, timeZone: string): string {
-  return (['added', 'gone'] as const)
-    .filter((side) => moved[side].length > 0)
-    .map((side) => {
-      const times = fewText(moved[side], MOST_WATCHES_NAMED, (span) => watchText(span, timeZone));
-      return `${t(`transfer.moved.${side}`)}:\n${times}`;
-    })
-    .join('\n\n');
 }

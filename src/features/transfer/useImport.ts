@@ -1,6 +1,7 @@
 import { useApp } from '../../hooks/useApp';
 import { usePhoneZone } from '../../hooks/usePhoneZone';
-import { fileFaultText, movedWatchesText, newerText } from '../../i18n/transferWords';
+import { movedText } from '../../i18n/scheduleWords';
+import { fileFaultText, newerText } from '../../i18n/transferWords';
 import { t } from '../../i18n/translate';
 import type { VoyageRecord } from '../../lib/schedule/plan';
 import { replacing } from '../../lib/transfer/duplicates';
@@ -42,9 +43,14 @@ export function useImport() {
     return way?.(cargo);
   }
 
-  async function welcome({ record: { voyage, crew }, moved }: Arrival) {
-    const changes = moved && movedWatchesText(moved, timeZone);
-    if (changes) await tell(t('transfer.moved.title'), changes);
+  async function report({ record, before }: Arrival) {
+    const { name, meMemberId } = record.voyage;
+    if (!before || meMemberId === null) return services.toaster.show('good', t('transfer.imported', { name }));
+    const moved = movedText(before, record, services.clock.now(), timeZone);
+    await tell(t('transfer.replaced', { name }), moved ?? t('transfer.noneMoved'));
+  }
+
+  async function settleIn({ voyage, crew }: VoyageRecord) {
     const me = voyage.meMemberId === null && (await askWho(crew));
     if (me) await voyages.markMe(voyage.id, me);
     if (voyage.status === 'active' && voyages.list.getState().activeId !== voyage.id) {
@@ -52,8 +58,6 @@ export function useImport() {
       if (await askYesNo({ ...offer, yes: t('transfer.join.now'), no: t('transfer.join.later') }))
         await join(voyage.id);
     }
-    if (!changes)
-      services.toaster.show('good', t(moved ? 'transfer.moved.none' : 'transfer.imported', { name: voyage.name }));
   }
 
   return async (reading: FileReading): Promise<string | null> => {
@@ -62,7 +66,9 @@ export function useImport() {
       return null;
     }
     const arrival = await store(reading);
-    if (arrival) await welcome(arrival);
-    return arrival?.record.voyage.id ?? null;
+    if (!arrival) return null;
+    await report(arrival);
+    await settleIn(arrival.record);
+    return arrival.record.voyage.id;
   };
 }

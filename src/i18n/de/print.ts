@@ -9,6 +9,8 @@ export const printDe: typeof printEn = {
   zoneChange: '%{before}, dann %{after}',
   crew: 'Crew und Verteilung',
   week: 'Woche %{number} von %{total}',
+  galley: 'Backschaft: %{name}',
+  bosun: 'Bootsmann 8–20 Uhr: %{name}',
   galleyDays: 'Tage Backschaft',
   bosunDays: 'Tage Bootsmann',
 };

@@ -52,12 +52,8 @@ export const transferDe: typeof transferEn = {
     hint: 'Dieses Telefon weckt dich dann zu deinen eigenen Wachen. Ändern kannst du das unter Crew.',
     nobody: 'Niemand: bei jedem Wechsel wecken',
   },
-  moved: {
-    title: 'Deine Wachen haben sich geändert',
-    none: '„%{name}“ wurde ersetzt. Keine deiner Wachen hat sich verschoben.',
-    gone: 'Nicht mehr deine',
-    added: 'Jetzt deine',
-  },
+  replaced: '„%{name}“ wurde ersetzt',
+  noneMoved: 'Keine deiner Wachen hat sich verschoben.',
   join: {
     title: 'Dieser Törn läuft schon',
     hint: 'Steig ein, damit dieses Telefon zur Wache weckt und das Logbuch führt. Bis dahin weckt dich nichts.',

@@ -7,6 +7,8 @@ export const printEn = {
   zoneChange: '%{before}, then %{after}',
   crew: 'Crew and fairness',
   week: 'Week %{number} of %{total}',
+  galley: 'Galley: %{name}',
+  bosun: 'Bosun 08–20: %{name}',
   galleyDays: 'Galley days',
   bosunDays: 'Bosun days',
 };

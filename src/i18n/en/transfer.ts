@@ -48,12 +48,8 @@ export const transferEn = {
     hint: 'This phone then alerts you for your own watches. You can change it under Crew.',
     nobody: 'Nobody: alert at every change',
   },
-  moved: {
-    title: 'Your watches have changed',
-    none: '“%{name}” was replaced. None of your watches moved.',
-    gone: 'No longer yours',
-    added: 'Now yours',
-  },
+  replaced: '“%{name}” was replaced',
+  noneMoved: 'None of your watches moved.',
   join: {
     title: 'This voyage is under way',
     hint: 'Join it to get watch alerts and an automatic logbook on this phone. Until then, nothing will wake you.',

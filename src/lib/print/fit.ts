@@ -14,6 +14,7 @@ export const PAD = 0.2;
 export const SPAN_WIDTH = 6.4;
 export const DAY_GAP = 0.5;
 export const INDENT = 0.6;
+const COMMA_WIDTH = 0.9;
 
 export type WeekFit = { sizePt: number; columns: number; pages: PosterDay[][] };
 
@@ -37,11 +38,24 @@ export function inRows<Cell>(cells: readonly Cell[], columns: number): Cell[][] 
 
 const nameWidthEm = (sizePt: number, columns: number) => WIDTH_PT / columns / sizePt - SPAN_WIDTH - 4 * PAD;
 
+/** Names share a line while they fit on it. One that is wider than the line has lines of its own. */
+function linesOf(nameEms: number[], roomEm: number): number {
+  let lines = 0;
+  let freeEm = 0;
+  for (const ems of nameEms) {
+    if (ems > freeEm) {
+      lines += ems <= roomEm ? 1 : Math.ceil(ems / (roomEm * WRAPPED_SHARE));
+      freeEm = roomEm;
+    }
+    freeEm -= ems + COMMA_WIDTH;
+  }
+  return lines;
+}
+
 function dayPt({ headingEm, watches }: Measured, sizePt: number, columns: number): number {
   const roomEm = nameWidthEm(sizePt, columns);
-  const linesOf = (ems: number) => (ems <= roomEm ? 1 : Math.ceil(ems / (roomEm * WRAPPED_SHARE)));
   const rows = inRows(
-    watches.map((names) => sum(names.map(linesOf))),
+    watches.map((names) => linesOf(names, roomEm)),
     columns,
   );
   const heading = boxPt(Math.ceil((headingEm * sizePt) / WIDTH_PT), sizePt);

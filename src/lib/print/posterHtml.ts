@@ -27,7 +27,7 @@ h3 b{flex:none}
 article td>div{display:flex}
 time{flex:0 0 ${SPAN_WIDTH}em}
 article td b{min-width:0}
-article td b div{padding-left:${INDENT}em;text-indent:-${INDENT}em}`;
+article td span{display:inline-block;vertical-align:top;padding-left:${INDENT}em;text-indent:-${INDENT}em}`;
 
 const escaped = (text: string) => text.replace(/[&<>"]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 const tag = (name: string, text: string) => `<${name}>${escaped(text)}</${name}>`;
@@ -45,11 +45,11 @@ function crewPage(poster: Poster): string {
   return `<section>${header(poster, poster.crew)}${table}${tag('p', note)}</section>`;
 }
 
+const nameList = (names: string[]) =>
+  names.map((name, index) => tag('span', index < names.length - 1 ? `${name},` : name)).join(' ');
+
 function dayBlock({ date, duties, watches }: PosterDay, columns: number): string {
-  const cells = watches.map(
-    ({ span, names }) =>
-      `<td><div>${tag('time', span)}<b>${names.map((name) => tag('div', name)).join('')}</b></div></td>`,
-  );
+  const cells = watches.map(({ span, names }) => `<td><div>${tag('time', span)}<b>${nameList(names)}</b></div></td>`);
   const rows = inRows(cells, columns).map(
     (some) => `<tr>${some.join('')}${'<td></td>'.repeat(columns - some.length)}</tr>`,
   );

@@ -31,6 +31,14 @@ function statusFault({ voyage, plan }: VoyageRecord): FileFault | null {
   return plan.generated ? null : { code: 'badField', field: 'schedule.generated' };
 }
 
+/** Every id in a history entry is a person's, whatever the kind of change calls it. */
+function historyFault({ crew, plan }: VoyageRecord): FileFault | null {
+  const known = new Set(crew.map(({ id }) => id));
+  const idsIn = (change: unknown) => JSON.stringify(change).match(/[\da-f]{8}-[\da-f-]{27}/gi) ?? [];
+  const stray = plan.history.find(({ change }) => idsIn(change).some((id) => !known.has(id)));
+  return stray ? { code: 'unknownMember', at: stray.at } : null;
+}
+
 const refused = (fault: FileFault): FileReading => ({ ok: false, fault });
 
 /** Checks a file's shape, then its meaning. It never throws. */
@@ -51,6 +59,6 @@ export function readVoyageFile(text: string): FileReading {
   if (!file.success) return refused({ code: 'badField', field: z.core.toDotPath(file.error.issues[0]?.path ?? []) });
 
   const cargo = cargoOf(file.data);
-  const fault = statusFault(cargo.record) ?? checkRecord(cargo.record);
+  const fault = statusFault(cargo.record) ?? checkRecord(cargo.record) ?? historyFault(cargo.record);
   return fault ? refused(fault) : { ok: true, ...cargo };
 }

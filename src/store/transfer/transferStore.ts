@@ -1,4 +1,3 @@
-import { movedWatches, type MovedWatches } from '../../lib/schedule/compare';
 import type { VoyageRecord } from '../../lib/schedule/plan';
 import { replacing, secondCopy } from '../../lib/transfer/duplicates';
 import { fileName } from '../../lib/transfer/fileName';
@@ -10,11 +9,8 @@ import type { LogbookStore } from '../logbook/logbookStore';
 /** `partial` lacks days that storage could not read. A file that is `tooLarge` could not be imported again. */
 export type ExportOutcome = 'whole' | 'partial' | 'unreadable' | 'tooLarge';
 
-export type Arrival = {
-  record: VoyageRecord;
-  /** Of the person who was marked on this phone, after a replacement. */
-  moved: MovedWatches | null;
-};
+/** `before` is the copy that it replaced. */
+export type Arrival = { record: VoyageRecord; before?: VoyageRecord };
 
 export function createTransferStore(deps: Core & { logbook: LogbookStore }) {
   const { services, voyages, logbook } = deps;
@@ -67,7 +63,7 @@ export function createTransferStore(deps: Core & { logbook: LogbookStore }) {
       const taken = listed().some(({ id }) => id === record.voyage.id);
       const names = listed().map(({ name }) => name);
       const added = taken ? secondCopy(record, device.newId(), names) : record;
-      return { record: await stow({ record: added, log }), moved: null };
+      return { record: await stow({ record: added, log }) };
     },
 
     /** Takes the file's crew and schedule, and merges the two logs. It also mends a copy that cannot be read. */
@@ -75,9 +71,7 @@ export function createTransferStore(deps: Core & { logbook: LogbookStore }) {
       const before = await voyages.open(record.voyage.id);
       const stored = await stow({ record: before ? replacing(before, record) : record, log });
       // An old file of a voyage under way needs its coming watches planned.
-      const after = (await voyages.open(record.voyage.id)) ?? stored;
-      const me = before?.voyage.meMemberId;
-      return { record: after, moved: me ? movedWatches(before, after, me, clock.now()) : null };
+      return { record: (await voyages.open(record.voyage.id)) ?? stored, before };
     },
   };
 }
