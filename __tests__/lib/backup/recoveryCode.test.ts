@@ -5,7 +5,7 @@ import { formatRecoveryCode, parseRecoveryCode } from '../../../src/lib/backup/r
 const ID = '10ab5c3e-7d01-4f2a-9b6c-0e1d2f3a4b5c';
 
 test('a code is eight groups of four and reads back as its id', () => {
-  expect(formatRecoveryCode(ID)).toBe('10AB 5C3E 7D01 4F2A 9B6C 0E1D 2F3A 4B5C');
+  expect(formatRecoveryCode(ID)).toBe('10AB 5C3E 7D01 4F2A\n9B6C 0E1D 2F3A 4B5C');
   fc.assert(
     fc.property(fc.uuid(), (id) => parseRecoveryCode(formatRecoveryCode(id)) === id),
     { seed: 7 },

@@ -21,16 +21,13 @@ export function RecoveryCodeSheet({ installId, onDone }: { installId: string; on
       .catch(() => toaster.show('danger', t('backup.code.shareFailed')));
 
   return (
-    <Sheet
-      title={t('backup.code.title')}
-      subtitle={t('backup.code.keep')}
-      footer={<Button label={t('common.done')} onPress={() => onDone()} />}
-    >
+    <Sheet title={t('backup.code.title')} footer={<Button label={t('common.done')} onPress={() => onDone()} />}>
       <Card fill="page">
         <Txt face="heading" center selectable testID="recovery-code">
           {code}
         </Txt>
       </Card>
+      <Txt>{t('backup.code.keep')}</Txt>
       <Banner tone="caution" icon="lock" text={t('backup.code.secret')} />
       <Button look="secondary" icon="ios-share" label={t('backup.code.share')} onPress={share} />
     </Sheet>

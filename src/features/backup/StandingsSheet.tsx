@@ -8,20 +8,23 @@ import { Txt } from '../../ui/Txt';
 import { ListSheet } from './ListSheet';
 import { useStandings } from './useStandings';
 
+/** The most urgent first. */
 const looks = {
-  saved: { tone: 'good', icon: 'cloud-done' },
-  pending: { tone: 'caution', icon: 'cloud-queue' },
   failed: { tone: 'danger', icon: 'error' },
   kept: { tone: 'danger', icon: 'pause' },
+  pending: { tone: 'caution', icon: 'cloud-queue' },
   removed: { tone: 'quiet', icon: 'cloud-off' },
+  saved: { tone: 'good', icon: 'cloud-done' },
 } as const;
+const URGENCY = Object.keys(looks);
 
 export function StandingsSheet() {
   const timeZone = usePhoneZone();
+  const voyages = useStandings().sort((a, b) => URGENCY.indexOf(a.standing.state) - URGENCY.indexOf(b.standing.state));
   return (
     <ListSheet
       title={t('backup.voyages')}
-      items={useStandings()}
+      items={voyages}
       card={({ name, standing }) => {
         const problem = standingProblemText(standing);
         return (

@@ -1,9 +1,9 @@
-/** The install id in eight groups of four, to be written down. */
+/** The install id in two lines of four groups, to be written down. */
 export const formatRecoveryCode = (installId: string): string =>
   installId
     .replace(/-/g, '')
     .toUpperCase()
-    .replace(/(.{4})(?=.)/g, '$1 ');
+    .replace(/.{4}(?=.)/g, (group, at: number) => group + (at === 12 ? '\n' : ' '));
 
 /** The install id, from a code in any case or spacing. A code has no O, I or L, so those are misread digits. */
 export function parseRecoveryCode(typed: string): string | null {
