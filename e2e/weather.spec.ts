@@ -30,7 +30,7 @@ test('acceptance 11: offline after one fetch, the cached forecast is shown with 
     page,
     forecast((time) => (time === DEPARTURE + 3 * HOUR ? { wind: 17 } : {})),
   );
-  await launchOnVoyage(page, { start: false });
+  await launchOnVoyage(page);
   await expect(page.getByTestId('weather-summary')).toContainText('Wind 12 kn from E, gusts 18 kn');
   expect(asked.map(({ searchParams }) => [searchParams.get('latitude'), searchParams.get('longitude')])).toEqual([
     ['54.41', '10.21'],
@@ -64,12 +64,11 @@ test('wind 30 with an unknown gust warns, in the chosen unit, and outlasts a gar
     page,
     forecast((time) => (time === DEPARTURE + 2 * HOUR ? { wind: 30, gust: null } : {})),
   );
-  await launchOnVoyage(page, { start: false, settings: { speedUnit: 'ms' } });
+  await launchOnVoyage(page, { settings: { speedUnit: 'ms' } });
   await expect(page.getByTestId('weather-summary')).toContainText(/Storm warning.*From Tue 1 Jun 14:00/);
 
   await mockWeather(page, '<html>Marina Wi-Fi</html>');
   await page.reload();
-  await page.getByText('Kiel to Bergen').click();
   await page.getByTestId('weather-summary').click();
   await press(page, 'Update');
   const screen = page.getByRole('main').last();
@@ -87,7 +86,7 @@ test('wind 30 with an unknown gust warns, in the chosen unit, and outlasts a gar
 
 test('with no position the weather says so, and loads once location is allowed', async ({ page, context }) => {
   const asked = await mockWeather(page, forecast());
-  await launchOnVoyage(page, { start: false });
+  await launchOnVoyage(page);
   await expect(page.getByTestId('weather-summary')).toContainText('No position');
   await page.getByTestId('weather-summary').click();
   expect(asked).toEqual([]);

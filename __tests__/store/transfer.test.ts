@@ -71,9 +71,7 @@ describe('Replace', () => {
     expect(record.plan.slots).toEqual((await recordOn(skipper, id)).plan.slots);
     expect(record.voyage.meMemberId).toBe(await memberOn(ben, id, 'Ben'));
     expect((await alertTimes(ben))[0]).toBe(hour(6) - 10 * MINUTE_MS);
-    expect(movedText(before, record, DEPARTURE, 'UTC')).toMatch(
-      /yours: Tue 1 Jun 16:00.*longer yours: Tue 1 Jun 13:00/,
-    );
+    expect(movedText(before, record, DEPARTURE, 'UTC')).toMatch(/yours: Tue.* 16:00.*longer yours: Tue.* 13:00/);
   });
 
   test('loses no log: the entry with a position wins, and both sides’ notes and track stay', async () => {

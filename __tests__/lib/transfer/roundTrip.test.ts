@@ -25,7 +25,7 @@ test('whatever happened on board, a file gives back the same voyage, less what b
     for (const event of events) {
       if (status !== 'draft') now += event.waitMs;
       record = finish(keepRolling(record, now));
-      const edit = record.plan.generated && editFor(event, record, now);
+      const edit = record.plan.slots.some(({ startAt }) => startAt > now) && editFor(event, record, now);
       const outcome = edit && outcomeOf(record, edit, now);
       if (outcome && outcome.ok) record = outcome.record;
     }

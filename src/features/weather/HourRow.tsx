@@ -16,9 +16,17 @@ import { useTheme } from '../../theme/theme';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
-import { WindArrow } from './WindArrow';
 
 const UNKNOWN = '?';
+
+/** Flies with the wind. */
+function WindArrow({ dirDeg }: { dirDeg: number }) {
+  return (
+    <View style={{ transform: [{ rotate: `${dirDeg}deg` }] }}>
+      <Icon name="south" color="accent" size={18} />
+    </View>
+  );
+}
 
 function DayHeading({ date, unit }: { date: string; unit: string }) {
   return (
@@ -61,7 +69,7 @@ export const HourRow = memo(function HourRow({ hour, first }: { hour: ForecastHo
           {clockText(time, timeZone)}
         </Txt>
         <Row gap="xs" style={styles.direction}>
-          {dirDeg !== null && <WindArrow dirDeg={dirDeg} size={18} />}
+          {dirDeg !== null && <WindArrow dirDeg={dirDeg} />}
           <Txt face="caption">{dirDeg === null ? UNKNOWN : windFromText(dirDeg)}</Txt>
         </Row>
         {stormy && <Icon name="storm" color="danger" size={18} />}

@@ -13,7 +13,6 @@ import { Pill } from '../../ui/Pill';
 import { Txt } from '../../ui/Txt';
 import { outlookLooks } from './OutlookBanner';
 import { useWeather } from './useWeather';
-import { WindArrow } from './WindArrow';
 
 export function WeatherSummary() {
   const routes = useRoutes();
@@ -33,11 +32,6 @@ export function WeatherSummary() {
         {forecast && <Pill {...outlookLooks[outlook.state]} label={t(`weather.outlook.${outlook.state}`)} />}
       </Row>
       <Row gap="md">
-        {current?.dirDeg == null ? (
-          <Icon name="air" color="accent" size={28} />
-        ) : (
-          <WindArrow dirDeg={current.dirDeg} size={28} />
-        )}
         <Column gap="xs" grow>
           <Txt face="strong">{current ? windText(current, unit) : without}</Txt>
           {warning && <Txt color="danger">{outlookText(outlook, unit, now, timeZone)}</Txt>}

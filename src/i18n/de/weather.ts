@@ -21,7 +21,7 @@ export const weatherDe: typeof weatherEn = {
   here: 'hier abgerufen',
   away: '%{distance} entfernt abgerufen',
   takenAt: 'abgerufen auf %{position}',
-  credit: 'Wetterdaten von Open-Meteo.com (CC BY 4.0)',
+  credit: 'Wetterdaten von Open-Meteo.com (CC\u00a0BY\u00a04.0)',
   outlook: {
     warning: 'Sturmwarnung',
     warningFrom: 'Ab %{time}.',

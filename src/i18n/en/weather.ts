@@ -19,7 +19,7 @@ export const weatherEn = {
   here: 'taken here',
   away: 'taken %{distance} away',
   takenAt: 'taken at %{position}',
-  credit: 'Weather data by Open-Meteo.com (CC BY 4.0)',
+  credit: 'Weather data by Open-Meteo.com (CC\u00a0BY\u00a04.0)',
   outlook: {
     warning: 'Storm warning',
     warningFrom: 'From %{time}.',
