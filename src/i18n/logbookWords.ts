@@ -1,4 +1,3 @@
-import { formatPosition } from '../lib/geo/coordinates';
 import { METRES_PER_NM } from '../lib/geo/position';
 import { isRough } from '../lib/log/bestFix';
 import type { Leg } from '../lib/log/days';
@@ -13,26 +12,20 @@ const threeFigures = (degrees: number) => String(Math.round(degrees) % 360).padS
 
 export const sailedIn = (metres: number) => nauticalMiles(metres / METRES_PER_NM);
 
-/** The position, and how far it can be trusted where that is not a good fix. */
-export function entryPositionText(position: EntryPosition, unit: LengthUnit): string {
-  const { source, accuracyM } = position;
-  return factsText(
-    formatPosition(position),
-    source !== 'fix' && t(`logbook.entry.${source}`),
-    isRough(position) && `±${lengthIn(unit, accuracyM ?? 0).text}`,
-  );
+/** How far a position can be trusted, where it is not a good fix. */
+export function provenanceText(position: EntryPosition, unit: LengthUnit): string | null {
+  if (position.source !== 'fix') return t(`logbook.entry.${position.source}`);
+  return isRough(position) ? `±${lengthIn(unit, position.accuracyM ?? 0).text}` : null;
 }
 
-export function handOverText({ on, off }: LogEntry): string {
-  return factsText(
-    on.length > 0 && t('logbook.entry.on', { names: listText(on) }),
-    off.length > 0 && t('logbook.entry.off', { names: listText(off) }),
-  );
+export function handOverTexts(entry: LogEntry): string[] {
+  const sides = (['on', 'off'] as const).filter((side) => entry[side].length > 0);
+  return sides.map((side) => t(`logbook.entry.${side}`, { names: listText(entry[side]) }));
 }
 
 export function legText({ distanceM, courseDeg, speedKn }: Leg, unit: SpeedUnit): string {
   return factsText(
-    sailedIn(distanceM).text,
+    t('logbook.entry.run', { distance: sailedIn(distanceM).text }),
     courseDeg !== null && t('logbook.entry.course', { degrees: threeFigures(courseDeg) }),
     speedKn !== null && distanceM > 0 && t('logbook.entry.speed', { speed: speedIn(unit, speedKn, 1).text }),
   );

@@ -3,11 +3,13 @@ import { useStore } from 'zustand';
 
 import { useApp } from '../../hooks/useApp';
 import { usePreference } from '../../hooks/usePreference';
-import { entryPositionText, forecastWindText, handOverText, legText } from '../../i18n/logbookWords';
+import { forecastWindText, handOverTexts, legText, provenanceText } from '../../i18n/logbookWords';
 import { t } from '../../i18n/translate';
+import { formatPosition } from '../../lib/geo/coordinates';
 import type { LogLine } from '../../lib/log/days';
 import { MINUTE_MS } from '../../lib/time/spans';
-import { Column } from '../../ui/Layout';
+import { space } from '../../theme/metrics';
+import { Column, Row } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
 
 function NoPosition({ at }: { at: number }) {
@@ -20,18 +22,29 @@ function NoPosition({ at }: { at: number }) {
 export function EntryFacts({ entry, leg }: LogLine) {
   const speedUnit = usePreference('speedUnit');
   const lengthUnit = usePreference('lengthUnit');
-  const handOver = handOverText(entry);
+  const provenance = entry.position && provenanceText(entry.position, lengthUnit);
   const details = [leg && legText(leg, speedUnit), entry.wind && forecastWindText(entry.wind, speedUnit)];
   return (
     <Column gap="none">
       {entry.position ? (
-        <Txt face="strong" style={styles.figures}>
-          {entryPositionText(entry.position, lengthUnit)}
-        </Txt>
+        <Row wrap gap="none" style={styles.pair}>
+          <Txt face="strong" style={styles.figures}>
+            {formatPosition(entry.position)}
+          </Txt>
+          {provenance ? (
+            <Txt face="caption" color="quiet">
+              {provenance}
+            </Txt>
+          ) : null}
+        </Row>
       ) : (
         <NoPosition at={entry.at} />
       )}
-      {handOver ? <Txt>{handOver}</Txt> : null}
+      <Row wrap gap="none" style={styles.pair}>
+        {handOverTexts(entry).map((text) => (
+          <Txt key={text}>{text}</Txt>
+        ))}
+      </Row>
       {details.filter(Boolean).map((text) => (
         <Txt key={text} face="caption" color="quiet">
           {text}
@@ -41,4 +54,4 @@ export function EntryFacts({ entry, leg }: LogLine) {
   );
 }
 
-const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ pair: { columnGap: space.md }, figures: { fontVariant: ['tabular-nums'] } });

@@ -1,6 +1,6 @@
 import { useApp } from '../../hooks/useApp';
 import { useVoyage } from '../../hooks/useVoyage';
-import { handOverText } from '../../i18n/logbookWords';
+import { handOverTexts } from '../../i18n/logbookWords';
 import { momentText } from '../../i18n/timeWords';
 import { t } from '../../i18n/translate';
 import { csvOf } from '../../lib/log/csv';
@@ -23,7 +23,8 @@ function fileOf(format: Format, log: Log, { name, timeZone }: Voyage) {
   const text = gpxOf(log, {
     title: name,
     nameOf: ({ at }) => momentText(at, timeZone),
-    describe: (entry) => [t(`logbook.kind.${entry.kind}`), handOverText(entry), entry.note].filter(Boolean).join('\n'),
+    describe: (entry) =>
+      [t(`logbook.kind.${entry.kind}`), ...handOverTexts(entry), entry.note].filter(Boolean).join('\n'),
   });
   return { name: fileName(name, 'gpx'), mimeType: 'application/gpx+xml', text };
 }

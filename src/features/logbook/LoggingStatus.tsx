@@ -4,8 +4,11 @@ import { useApp } from '../../hooks/useApp';
 import { useNow } from '../../hooks/useNow';
 import { usePreference } from '../../hooks/usePreference';
 import { useVoyage } from '../../hooks/useVoyage';
+import { factsText } from '../../i18n/listWords';
+import { provenanceText } from '../../i18n/logbookWords';
 import { durationText } from '../../i18n/timeWords';
 import { t } from '../../i18n/translate';
+import { positionOf } from '../../lib/log/bestFix';
 import { loggingHealth } from '../../lib/log/health';
 import { MINUTE_MS } from '../../lib/time/spans';
 import { Banner } from '../../ui/Banner';
@@ -21,6 +24,7 @@ export function LoggingStatus() {
   const { voyage } = useVoyage();
   const { access, task, lastFix } = useStore(tracking.state);
   const backgroundTracking = usePreference('backgroundTracking');
+  const lengthUnit = usePreference('lengthUnit');
   const now = useNow(MINUTE_MS, lastFix);
   if (!access) return null;
 
@@ -28,7 +32,10 @@ export function LoggingStatus() {
   const silentMs = now - Math.max(lastFix?.at ?? 0, voyage.startedAt ?? 0);
   const health = loggingHealth({ access, backgroundTracking, taskFailed: task === 'failed', worksLocked, silentMs });
   const title = t(`logbook.status.${health}`);
-  const age = lastFixText(lastFix && now - lastFix.at);
+  const age = factsText(
+    lastFixText(lastFix && now - lastFix.at),
+    lastFix && provenanceText(positionOf(lastFix), lengthUnit),
+  );
   if (health === 'working' || health === 'browser') {
     return <Banner tone={lastFix ? 'good' : 'info'} icon="gps-fixed" title={title} text={age} />;
   }

@@ -31,6 +31,7 @@ export const logbookDe: typeof logbookEn = {
     track: 'aus dem Track',
     on: 'Auf Wache: %{names}',
     off: 'Abgelöst: %{names}',
+    run: 'Strecke %{distance}',
     course: 'Kurs %{degrees}°',
     speed: 'Ø %{speed}',
     wind: 'Wind laut Vorhersage %{speed}',
@@ -44,7 +45,7 @@ export const logbookDe: typeof logbookEn = {
   form: {
     newTitle: 'Neuer Eintrag',
     note: 'Notiz',
-    noteExample: 'Erstes Reff, Delfine an Backbord',
+    noteExample: 'z. B. erstes Reff, Delfine an Backbord',
     noteTooLong: 'Eine Notiz fasst %{most} Zeichen. Diese hat %{length}.',
     time: 'Zeit',
     future: 'Diese Zeit liegt in der Zukunft.',

@@ -29,6 +29,7 @@ export const logbookEn = {
     track: 'from the track',
     on: 'On: %{names}',
     off: 'Off: %{names}',
+    run: 'Run %{distance}',
     course: 'Course %{degrees}°',
     speed: 'avg %{speed}',
     wind: 'Forecast wind %{speed}',
@@ -42,7 +43,7 @@ export const logbookEn = {
   form: {
     newTitle: 'New entry',
     note: 'Note',
-    noteExample: 'First reef in, dolphins to port',
+    noteExample: 'e.g. first reef in, dolphins to port',
     noteTooLong: 'A note can hold %{most} characters. This one has %{length}.',
     time: 'Time',
     future: 'This time has not come yet.',

@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import type { Log } from './log';
 import { legM, routeOf, type RoutePoint } from './route';
-import { trackPointSchema } from './track';
+import { metresAt, trackPointSchema } from './track';
+
+const SLOWEST_KN = 0.5;
 
 const routePointSchema = trackPointSchema.extend({ runM: z.number().nullable() });
 
@@ -19,7 +21,9 @@ export type LogTotals = Omit<Tally, 'ends'>;
 function addLeg(totals: LogTotals, from: RoutePoint, to: RoutePoint): void {
   const metres = legM(from, to);
   totals.distanceM += metres;
-  if (metres > 0) totals.underWayMs += to.at - from.at;
+  // A phone that was off for days in harbour, and woke one berth further on, was not under way all that time.
+  const slowestMs = metres / metresAt(SLOWEST_KN, 1);
+  totals.underWayMs += Math.min(to.at - from.at, slowestMs);
 }
 
 export function tallyOf(log: Log): Tally {

@@ -21,6 +21,8 @@ function freshFix(timeout: number): Promise<Fix | null> {
   );
 }
 
+const permission = async () => (await navigator.permissions.query({ name: 'geolocation' })).state;
+
 export function createLocator(): Locator {
   let poller: ReturnType<typeof setInterval> | undefined;
   let waiting = false;
@@ -36,7 +38,7 @@ export function createLocator(): Locator {
   return {
     worksLocked: false,
     async access() {
-      const { state } = await navigator.permissions.query({ name: 'geolocation' });
+      const state = await permission();
       const granted = state === 'granted';
       const foreground = granted ? 'granted' : state === 'prompt' ? 'askable' : 'refused';
       return { foreground, always: granted, precise: granted, switchedOn: true };
@@ -48,6 +50,8 @@ export function createLocator(): Locator {
     position: (timeoutMs) => fixWithin(systemClock, timeoutMs, freshFix(timeoutMs)),
     async startTask({ purpose }) {
       clearInterval(poller);
+      // Polling would make the browser put its question before the app has said why.
+      if ((await permission()) !== 'granted') throw new Error('Location is not allowed');
       poller = setInterval(poll, POLL_MS[purpose]);
       void poll();
     },
