@@ -94,6 +94,7 @@ describe('the time without a position', () => {
     const boat = night().fix(120, 0).fix(240, 0);
     expect(boat.watch.blind).toEqual({ from: at(0), to: at(120) });
     expect(boat.fix(400, 0).watch.blind).toEqual({ from: at(240), to: at(400) });
+    expect(boat.send(401, { type: 'acknowledgeBlind' }).watch.blind).toBeNull();
   });
 
   test('is noted after a restart, however short', () => {

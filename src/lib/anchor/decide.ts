@@ -15,6 +15,7 @@ export type WatchEvent =
   | { type: 'fix'; fix: Fix }
   | { type: 'battery'; percent: number; charging: boolean }
   | { type: 'dismiss'; kind: AlarmKind }
+  | { type: 'acknowledgeBlind' }
   | { type: 'reshape'; circle: Circle };
 
 /** The whole decision, for the foreground and the background alike. What should sound is in the watch it returns. */
@@ -45,6 +46,8 @@ function apply(watch: AnchorWatch, event: WatchEvent, now: number): AnchorWatch 
       return takeBattery(watch, event.percent, event.charging, now);
     case 'dismiss':
       return dismiss(watch, event.kind, now);
+    case 'acknowledgeBlind':
+      return { ...watch, blind: null };
     case 'reshape':
       return reshape(watch, event.circle);
   }

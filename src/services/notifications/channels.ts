@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { t } from '../../i18n/translate';
 import type { Sound } from './types';
 
 /** Android never changes a channel's sound or importance once it exists, so a change needs a new id. */
@@ -14,7 +15,7 @@ export async function openChannel(sound: Sound) {
   if (Platform.OS !== 'android') return null;
   const { id, file, vibration } = CHANNELS[sound];
   return Notifications.setNotificationChannelAsync(id, {
-    name: sound === 'bell' ? 'Watch changes' : 'Anchor alarm',
+    name: t(`anchor.channels.${sound}`),
     importance: Notifications.AndroidImportance.MAX,
     sound: file,
     // The alarm stream has its own volume, and plays while the ringer is off.

@@ -1,5 +1,22 @@
 import type { Core } from '../core';
+import type { LogbookStore } from '../logbook/logbookStore';
+import type { TrackingStore } from '../tracking/trackingStore';
+import { createChecksStore } from './checksStore';
+import { createHistoryStore } from './historyStore';
+import { createSetupStore } from './setupStore';
+import { createSignals } from './signals';
+import { createTestAlarm } from './testAlarm';
+import { createTrailStore } from './trailStore';
+import { createWatchStore } from './watchStore';
 
-export function createAnchorStore(_deps: Core & Record<'tracking' | 'logbook', unknown>) {
-  return {};
+/** The anchor watch knows nothing of voyages or Pro, so that nothing but `stop` can end it. */
+export function createAnchorStore(deps: Core & { tracking: TrackingStore; logbook: LogbookStore }) {
+  const signals = createSignals(deps);
+  const checks = createChecksStore({ ...deps, signals });
+  const history = createHistoryStore(deps);
+  const trail = createTrailStore(deps);
+  const test = createTestAlarm(deps);
+  const watch = createWatchStore({ ...deps, signals, checks, history, trail, test });
+  const setup = createSetupStore({ ...deps, watch });
+  return { ...watch, setup, checks, history, trail, test };
 }
