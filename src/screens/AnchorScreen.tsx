@@ -1,5 +1,6 @@
+import { AnchorPage } from '../features/anchor/AnchorPage';
 import { VoyagePage } from '../features/voyages/VoyagePage';
 
 export function AnchorScreen() {
-  return <VoyagePage title="Anchor">{null}</VoyagePage>;
+  return <AnchorPage frame={VoyagePage} />;
 }

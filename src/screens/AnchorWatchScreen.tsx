@@ -1,7 +1,7 @@
+import { AnchorPage } from '../features/anchor/AnchorPage';
 import { useRoutes } from '../hooks/routes';
 import { Page } from '../ui/Page';
 
 export function AnchorWatchScreen() {
-  const routes = useRoutes();
-  return <Page title="AnchorWatch" onBack={routes.goBack}>{null}</Page>;
+  return <AnchorPage frame={Page} onBack={useRoutes().goBack} />;
 }

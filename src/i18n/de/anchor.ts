@@ -34,7 +34,6 @@ export const anchorDe: typeof anchorEn = {
     widen: 'Auf %{radius} erweitern und starten',
   },
   status: {
-    off: 'Läuft nicht',
     draft: 'Wacht noch nicht',
     draftText: 'Prüfe Anker und Kreis und starte dann die Wache.',
     waiting: 'Warte auf eine Position',
@@ -48,7 +47,6 @@ export const anchorDe: typeof anchorEn = {
     dragging: 'Außerhalb des Kreises',
     lost: 'Keine GPS-Position',
     againText: 'Der Alarm ist stumm. Bleibt es dabei, geht er in %{time} wieder los.',
-    broken: 'Läuft nicht: Wiederherstellen fehlgeschlagen',
   },
   blind: {
     title: 'Die Wache war %{time} lang blind',
@@ -62,7 +60,7 @@ export const anchorDe: typeof anchorEn = {
     bearing: 'Zum Anker',
     true: 'rechtweisend',
     greatest: 'Maximum',
-    of: 'von %{radius}',
+    of: '%{distance} von %{radius}',
     fix: 'GPS vor %{age}',
     noFix: 'Noch keine Position',
     battery: 'Akku %{percent}\u00a0%',
@@ -88,7 +86,7 @@ export const anchorDe: typeof anchorEn = {
     apply: 'Anker hierher setzen',
     outside: 'Das Boot läge außerhalb des Kreises, und der Alarm ginge los.',
   },
-  range: 'Gib eine Zahl von %{least} bis %{most} ein.',
+  range: 'Gib eine Zahl von 0 bis %{most} ein.',
   checks: {
     title: 'Wirst du geweckt?',
     allGood: 'Standort, Mitteilungen und Strom sind in Ordnung.',
@@ -169,7 +167,6 @@ export const anchorDe: typeof anchorEn = {
     bearing: 'Der Anker peilt %{bearing} vom Boot aus',
     also: 'Außerdem: %{alarms}',
     dismiss: 'Stummschalten',
-    staysArmed: 'Die Wache läuft weiter.',
     widen: 'Kreis auf %{radius} erweitern',
   },
   history: { title: 'Letzte Alarme' },

@@ -31,7 +31,6 @@ export const anchorEn = {
     widen: 'Widen to %{radius} and start',
   },
   status: {
-    off: 'Not running',
     draft: 'Not watching yet',
     draftText: 'Check the anchor and the circle, then start the watch.',
     waiting: 'Waiting for a position',
@@ -44,7 +43,6 @@ export const anchorEn = {
     dragging: 'Outside the circle',
     lost: 'No GPS position',
     againText: 'The alarm is silenced. It sounds again in %{time} unless this changes.',
-    broken: 'Not running: it could not be restored',
   },
   blind: {
     title: 'The watch was blind for %{time}',
@@ -58,7 +56,7 @@ export const anchorEn = {
     bearing: 'To anchor',
     true: 'true',
     greatest: 'Greatest',
-    of: 'of %{radius}',
+    of: '%{distance} of %{radius}',
     fix: 'GPS %{age} ago',
     noFix: 'No position yet',
     battery: 'Battery %{percent}%',
@@ -85,7 +83,7 @@ export const anchorEn = {
     apply: 'Put the anchor here',
     outside: 'The boat would be outside the circle, and the alarm would sound.',
   },
-  range: 'Enter a number from %{least} to %{most}.',
+  range: 'Enter a number from 0 to %{most}.',
   checks: {
     title: 'Will it wake you?',
     allGood: 'Location, notifications and power are all in order.',
@@ -159,7 +157,6 @@ export const anchorEn = {
     bearing: 'The anchor bears %{bearing} from the boat',
     also: 'Also: %{alarms}',
     dismiss: 'Dismiss',
-    staysArmed: 'The watch keeps running.',
     widen: 'Widen the circle to %{radius}',
   },
   history: { title: 'Recent alarms' },

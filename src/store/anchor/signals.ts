@@ -25,6 +25,7 @@ export function createSignals({ services, settings, lifecycle }: Core) {
   const shownAt = new Map<AlarmKind, number>();
   /** What the system was last told to keep waiting, by notification id. */
   const waiting = new Map<string, number | string>();
+  let clearing = false;
 
   const words = (kind: AlarmKind, watch: AnchorWatch) =>
     alarmNotice(kind, watch, settings.state.getState().lengthUnit, lifecycle.state.getState().timeZone);
@@ -40,6 +41,11 @@ export function createSignals({ services, settings, lifecycle }: Core) {
     await notifier.withdraw(ids);
     for (const kind of kinds) shownAt.delete(kind);
     for (const id of ids) waiting.delete(id);
+  }
+
+  async function clear() {
+    await withdraw(ALARM_KINDS);
+    clearing = false;
   }
 
   /** Android's reliable sound is the notification's, so the most urgent alarm is shown afresh as its sound runs out. */
@@ -84,7 +90,7 @@ export function createSignals({ services, settings, lifecycle }: Core) {
       const loud = testing || (watch !== null && soundingAlarms(watch).length > 0);
       const errors = await Promise.all([
         errorsOf([loud ? siren.start : siren.stop]),
-        watch ? inTurn(() => errorsOf(notificationSteps(watch))) : [],
+        inTurn(() => errorsOf(watch ? notificationSteps(watch) : clearing ? [clear] : [])),
       ]).then((lists) => lists.flat());
       const failing = errors.length > 0;
       if (failing === state.getState().failing) return;
@@ -95,7 +101,8 @@ export function createSignals({ services, settings, lifecycle }: Core) {
     adopt(watch: AnchorWatch) {
       for (const kind of soundingAlarms(watch)) shownAt.set(kind, -Infinity);
     },
-    clear: () => inTurn(() => withdraw(ALARM_KINDS)),
+    /** Without this, having no watch leaves the notifications alone: the watch may only be unreadable. */
+    release: () => void (clearing = true),
     /** Whether the system still holds the notifications of a watch. */
     areSet: () => inTurn(async () => (await notifier.pending()).some(({ id }) => id === REPEAT_ID)),
   };

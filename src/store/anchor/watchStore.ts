@@ -52,7 +52,7 @@ export function createWatchStore(deps: Deps) {
 
   async function take(events: WatchEvent[]) {
     let { watch } = state.getState();
-    if (!watch) return;
+    if (!watch) return signal();
     for (const event of events) {
       watch = decide(watch, event, clock.now());
       if (event.type === 'fix' && watch.evidence.trusted === event.fix) trail.add(watch.id, event.fix);
@@ -123,7 +123,8 @@ export function createWatchStore(deps: Deps) {
     async stop() {
       known = true;
       state.setState({ watch: null, broken: false });
-      await Promise.all([signal(), signals.clear(), record.erase(), trail.erase(), tracking.want('anchor', false)]);
+      signals.release();
+      await Promise.all([signal(), record.erase(), trail.erase(), tracking.want('anchor', false)]);
     },
   };
 }

@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ComponentProps, type ComponentType, useEffect } from 'react';
+
+import { useApp } from '../../hooks/useApp';
+import { useScreenAwake } from '../../hooks/useScreenAwake';
+import { t } from '../../i18n/translate';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Empty } from '../../ui/Empty';
+import type { Page } from '../../ui/Page';
+import { Panes } from '../../ui/Panes';
+import { Section } from '../../ui/Section';
+import { usePro } from '../paywall/usePro';
+import { AlarmHistory } from './AlarmHistory';
+import { Checks } from './Checks';
+import { CircleCard } from './CircleCard';
+import { Radar } from './Radar';
+import { Readouts } from './Readouts';
+import { TestAlarm } from './TestAlarm';
+import { useAnchorage, useWatch } from './useAnchorage';
+import { useArming } from './useArming';
+import { useFollowBoat } from './useFollowBoat';
+import { WatchStatus } from './WatchStatus';
+
+type PageProps = ComponentProps<typeof Page>;
+
+/** The anchor watch, in the frame of a voyage's tab or of a page of its own. */
+export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> & { frame: ComponentType<PageProps> }) {
+  const { anchor, lifecycle } = useApp();
+  const { pro, unlock } = usePro();
+  const focused = useIsFocused();
+  const watch = useWatch();
+  const anchorage = useAnchorage();
+  const { trouble, dropping, drop, start, stop } = useArming();
+  useScreenAwake(anchorage !== null);
+  useFollowBoat(focused && anchorage !== null && !watch);
+  useEffect(() => {
+    if (focused) lifecycle.spawn(anchor.checks.refresh());
+  }, [anchor, focused, lifecycle]);
+
+  // Losing Pro never takes a running watch away.
+  if (!pro && !anchorage) {
+    const action = { label: t('anchor.locked.action'), icon: 'lock-open', onPress: unlock } as const;
+    return (
+      <Frame title={t('anchor.title')} {...rest}>
+        <Empty icon="anchor" title={t('anchor.locked.title')} text={t('anchor.locked.text')} action={action} />
+      </Frame>
+    );
+  }
+
+  const footer = !watch && (
+    <>
+      {dropping && <Banner tone="info" icon="gps-not-fixed" text={t('anchor.dropping')} />}
+      {trouble && (
+        <Banner
+          tone="danger"
+          text={t(`anchor.refused.${trouble}`)}
+          actions={[trouble !== 'noFix' && { label: t(`anchor.checks.${trouble}.mend`), onPress: () => anchor.checks.mend(trouble) }]}
+        />
+      )}
+      {anchorage ? <Button key="start" icon="play-arrow" label={t('anchor.start')} onPress={start} /> : <Button key="drop" icon="anchor" label={t('anchor.drop')} onPress={drop} />}
+    </>
+  );
+
+  const picture = anchorage ? (
+    <>
+      {watch ? <WatchStatus watch={watch} /> : <Banner tone="caution" title={t('anchor.status.draft')} text={t('anchor.status.draftText')} />}
+      <Radar {...anchorage} />
+      <Readouts {...anchorage} maxDriftM={watch?.maxDriftM} />
+    </>
+  ) : (
+    <Empty icon="anchor" title={t('anchor.intro.title')} text={t('anchor.intro.text')} />
+  );
+
+  const controls = (
+    <>
+      <CircleCard />
+      {watch && <Button look="danger" icon="stop" label={t('anchor.stop')} onPress={stop} />}
+      {anchorage && !watch && <Button look="secondary" icon="undo" label={t('anchor.discard')} onPress={anchor.setup.forget} />}
+      <Section title={t('anchor.checks.title')}>
+        <Checks />
+        <TestAlarm />
+      </Section>
+      <AlarmHistory />
+    </>
+  );
+
+  return (
+    <Frame title={t('anchor.title')} footer={footer} {...rest}>
+      <Panes first={picture} second={controls} />
+    </Frame>
+  );
+}
