@@ -23,17 +23,20 @@ export function AlarmHistory() {
   return (
     <Section title={t('anchor.history.title')}>
       <Card>
-        {entries.slice(-SHOWN).reverse().map(({ at, kind, distanceM }) => (
-          <Row key={`${kind}${at}`} gap="md">
-            <Icon name={ALARM_ICONS[kind]} color="danger" />
-            <Column gap="none" grow>
-              <Txt face="strong">{t(`anchor.alarm.${kind}.title`)}</Txt>
-              <Txt face="caption" color="quiet">
-                {factsText(momentText(at, zone), distanceM !== null && length(distanceM).text)}
-              </Txt>
-            </Column>
-          </Row>
-        ))}
+        {entries
+          .slice(-SHOWN)
+          .reverse()
+          .map(({ at, kind, distanceM }) => (
+            <Row key={`${kind}${at}`} gap="md">
+              <Icon name={ALARM_ICONS[kind]} color="danger" />
+              <Column gap="none" grow>
+                <Txt face="strong">{t(`anchor.alarm.${kind}.title`)}</Txt>
+                <Txt face="caption" color="quiet">
+                  {factsText(momentText(at, zone), distanceM !== null && length(distanceM).text)}
+                </Txt>
+              </Column>
+            </Row>
+          ))}
       </Card>
     </Section>
   );

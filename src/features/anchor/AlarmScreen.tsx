@@ -41,7 +41,12 @@ export function AlarmScreen({ cause }: { cause: Cause }) {
   const dismiss = () => (kind ? anchor.dismiss(kind) : anchor.test.end());
 
   return (
-    <SafeAreaView role="alertdialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, { backgroundColor: colors.alarm }]}>
+    <SafeAreaView
+      role="alertdialog"
+      aria-modal
+      aria-label={title}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.alarm }]}
+    >
       <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.facts]}>
         <Icon name={ALARM_ICONS[cause]} color="onAlarm" size={72} />
         <Txt face="title" color="onAlarm" role="alert" center>
@@ -65,8 +70,12 @@ export function AlarmScreen({ cause }: { cause: Cause }) {
         </Column>
       ) : (
         <Column style={styles.column}>
-          {cause !== 'broken' && <AlarmButton main label={t('anchor.alarm.dismiss')} disabled={disabled} onPress={dismiss} />}
-          {watch && widerM > watch.radiusM && <AlarmButton label={t('anchor.alarm.widen', { radius: length(widerM).text })} onPress={widen} />}
+          {cause !== 'broken' && (
+            <AlarmButton main label={t('anchor.alarm.dismiss')} disabled={disabled} onPress={dismiss} />
+          )}
+          {watch && widerM > watch.radiusM && (
+            <AlarmButton label={t('anchor.alarm.widen', { radius: length(widerM).text })} onPress={widen} />
+          )}
           {cause !== 'test' && <AlarmButton label={t('anchor.stop')} onPress={() => setStopping(true)} />}
         </Column>
       )}

@@ -17,7 +17,13 @@ function Badge({ tone, hint }: { tone: Tone; hint: string }) {
   const { ink, fill } = tones[tone];
   return (
     <Card edge={ink} fill={fill} style={styles.badge}>
-      <MenuRow icon="anchor" color={ink} label={t('anchor.title')} hint={hint} onPress={() => routes.navigate('AnchorWatch')} />
+      <MenuRow
+        icon="anchor"
+        color={ink}
+        label={t('anchor.title')}
+        hint={hint}
+        onPress={() => routes.navigate('AnchorWatch')}
+      />
     </Card>
   );
 }
@@ -26,7 +32,9 @@ function RunningBadge({ watch }: { watch: AnchorWatch }) {
   const length = useLength();
   const { standing, tone } = useStanding(watch);
   const boat = standing === 'lost' || standing === 'waiting' ? null : watch.evidence.latest;
-  const where = boat && t('anchor.figures.of', { distance: length(metresBetween(watch, boat)).text, radius: length(watch.radiusM).text });
+  const where =
+    boat &&
+    t('anchor.figures.of', { distance: length(metresBetween(watch, boat)).text, radius: length(watch.radiusM).text });
   return <Badge tone={tone} hint={factsText(t(`anchor.status.${standing}`), where)} />;
 }
 

@@ -55,16 +55,29 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
         <Banner
           tone="danger"
           text={t(`anchor.refused.${trouble}`)}
-          actions={[trouble !== 'noFix' && { label: t(`anchor.checks.${trouble}.mend`), onPress: () => anchor.checks.mend(trouble) }]}
+          actions={[
+            trouble !== 'noFix' && {
+              label: t(`anchor.checks.${trouble}.mend`),
+              onPress: () => anchor.checks.mend(trouble),
+            },
+          ]}
         />
       )}
-      {anchorage ? <Button key="start" icon="play-arrow" label={t('anchor.start')} onPress={start} /> : <Button key="drop" icon="anchor" label={t('anchor.drop')} onPress={drop} />}
+      {anchorage ? (
+        <Button key="start" icon="play-arrow" label={t('anchor.start')} onPress={start} />
+      ) : (
+        <Button key="drop" icon="anchor" label={t('anchor.drop')} onPress={drop} />
+      )}
     </>
   );
 
   const picture = anchorage ? (
     <>
-      {watch ? <WatchStatus watch={watch} /> : <Banner tone="caution" title={t('anchor.status.draft')} text={t('anchor.status.draftText')} />}
+      {watch ? (
+        <WatchStatus watch={watch} />
+      ) : (
+        <Banner tone="caution" title={t('anchor.status.draft')} text={t('anchor.status.draftText')} />
+      )}
       <Radar {...anchorage} />
       <Readouts {...anchorage} maxDriftM={watch?.maxDriftM} />
     </>
@@ -76,7 +89,9 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
     <>
       <CircleCard />
       {watch && <Button look="danger" icon="stop" label={t('anchor.stop')} onPress={stop} />}
-      {anchorage && !watch && <Button look="secondary" icon="undo" label={t('anchor.discard')} onPress={anchor.setup.forget} />}
+      {anchorage && !watch && (
+        <Button look="secondary" icon="undo" label={t('anchor.discard')} onPress={anchor.setup.forget} />
+      )}
       <Section title={t('anchor.checks.title')}>
         <Checks />
         <TestAlarm />

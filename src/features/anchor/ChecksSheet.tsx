@@ -8,7 +8,11 @@ import { Checks } from './Checks';
 
 export function ChecksSheet({ onStart }: { onStart: () => void }) {
   const mended = useStore(useApp().anchor.checks.state, ({ gaps }) => gaps?.length === 0);
-  const footer = mended ? <Button label={t('anchor.start')} onPress={onStart} /> : <Button look="danger" label={t('anchor.startAnyway')} onPress={onStart} />;
+  const footer = mended ? (
+    <Button label={t('anchor.start')} onPress={onStart} />
+  ) : (
+    <Button look="danger" label={t('anchor.startAnyway')} onPress={onStart} />
+  );
   return (
     <Sheet title={t('anchor.checks.title')} footer={footer}>
       <Checks />

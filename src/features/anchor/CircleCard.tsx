@@ -36,7 +36,11 @@ export function CircleCard() {
   async function resize(wantedM: number) {
     const nextM = clampRadius(wantedM);
     const shutsOut = watch && boat && !isOutside(watch, boat) && isOutside({ ...watch, radiusM: nextM }, boat);
-    const question = { title: t('anchor.move.outside'), yes: t('anchor.radius.use', { radius: length(nextM).text }), danger: true };
+    const question = {
+      title: t('anchor.move.outside'),
+      yes: t('anchor.radius.use', { radius: length(nextM).text }),
+      danger: true,
+    };
     if (!shutsOut || (await askYesNo(question))) void setup.setRadius(nextM);
     setSlidingM(null);
   }
@@ -48,7 +52,9 @@ export function CircleCard() {
 
   async function move() {
     if (!circle || !boat) return;
-    const anchor = await presentSheet<Position>((close) => <MoveAnchorSheet circle={circle} boat={boat} onMove={close} />);
+    const anchor = await presentSheet<Position>((close) => (
+      <MoveAnchorSheet circle={circle} boat={boat} onMove={close} />
+    ));
     if (anchor) await setup.moveAnchor(anchor);
   }
 
@@ -56,7 +62,12 @@ export function CircleCard() {
     <Card>
       <Column gap="none">
         <Row>
-          <IconButton icon="remove-circle-outline" label={t('anchor.radius.smaller')} disabled={radiusM <= RADIUS_M.least} onPress={() => resize(radiusM - RADIUS_M.step)} />
+          <IconButton
+            icon="remove-circle-outline"
+            label={t('anchor.radius.smaller')}
+            disabled={radiusM <= RADIUS_M.least}
+            onPress={() => resize(radiusM - RADIUS_M.step)}
+          />
           <Column gap="none" grow>
             <Txt face="overline" color="quiet" center>
               {t('anchor.radius.label')}
@@ -65,7 +76,12 @@ export function CircleCard() {
               {length(shownM).text}
             </Txt>
           </Column>
-          <IconButton icon="add-circle-outline" label={t('anchor.radius.larger')} disabled={radiusM >= RADIUS_M.most} onPress={() => resize(radiusM + RADIUS_M.step)} />
+          <IconButton
+            icon="add-circle-outline"
+            label={t('anchor.radius.larger')}
+            disabled={radiusM >= RADIUS_M.most}
+            onPress={() => resize(radiusM + RADIUS_M.step)}
+          />
         </Row>
         <Slider
           aria-label={t('anchor.radius.label')}
@@ -82,7 +98,12 @@ export function CircleCard() {
           style={styles.slider}
         />
       </Column>
-      <MenuRow icon="straighten" label={t('anchor.radius.suggest')} hint={t('anchor.radius.suggestHint')} onPress={suggest} />
+      <MenuRow
+        icon="straighten"
+        label={t('anchor.radius.suggest')}
+        hint={t('anchor.radius.suggestHint')}
+        onPress={suggest}
+      />
       {boat && <MenuRow icon="open-with" label={t('anchor.move.title')} hint={t('anchor.move.hint')} onPress={move} />}
     </Card>
   );

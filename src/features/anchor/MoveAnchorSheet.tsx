@@ -21,7 +21,10 @@ export function MoveAnchorSheet({ circle, boat, onMove }: Props) {
   const bearing = useNumberField(bearingDeg(boat, circle), 360);
   const distance = useLengthField(metresBetween(boat, circle), RADIUS_M.most);
   const moved = useMemo(
-    () => (bearing.number === null || distance.number === null ? null : { ...circle, ...displaced(boat, bearing.number, distance.number) }),
+    () =>
+      bearing.number === null || distance.number === null
+        ? null
+        : { ...circle, ...displaced(boat, bearing.number, distance.number) },
     [circle, boat, bearing.number, distance.number],
   );
 

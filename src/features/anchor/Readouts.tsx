@@ -21,7 +21,11 @@ function FixAge({ boat }: { boat: Fix }) {
   const ageMs = useNow(SECOND_MS, boat) - boat.at;
   const accuracy = boat.accuracyM === null ? '' : ` · ±${length(boat.accuracyM).text}`;
   const label = t('anchor.figures.fix', { age: briefText(ageMs) }) + accuracy;
-  return ageMs > STALE_AFTER_MS ? <Pill label={label} tone="caution" icon="gps-off" /> : <Pill label={label} icon="gps-fixed" />;
+  return ageMs > STALE_AFTER_MS ? (
+    <Pill label={label} tone="caution" icon="gps-off" />
+  ) : (
+    <Pill label={label} icon="gps-fixed" />
+  );
 }
 
 function Charge() {
@@ -29,7 +33,11 @@ function Charge() {
   if (!battery || battery.percent === null) return null;
   const label = t('anchor.figures.battery', { percent: battery.percent });
   if (battery.charging) return <Pill label={label} icon="battery-charging-full" />;
-  return battery.percent > LOW_BATTERY_PERCENT ? <Pill label={label} icon="battery-std" /> : <Pill label={label} tone="danger" icon="battery-alert" />;
+  return battery.percent > LOW_BATTERY_PERCENT ? (
+    <Pill label={label} icon="battery-std" />
+  ) : (
+    <Pill label={label} tone="danger" icon="battery-alert" />
+  );
 }
 
 export function Readouts({ circle, boat, maxDriftM }: Anchorage & { maxDriftM?: number }) {

@@ -22,7 +22,8 @@ export function SuggestRadiusSheet({ onUse }: { onUse: (radiusM: number) => void
     onUse(radiusM);
   }
 
-  const label = radiusM === null ? t('anchor.radius.useNone') : t('anchor.radius.use', { radius: length(radiusM).text });
+  const label =
+    radiusM === null ? t('anchor.radius.useNone') : t('anchor.radius.use', { radius: length(radiusM).text });
   return (
     <Sheet
       title={t('anchor.radius.suggest')}

@@ -19,12 +19,18 @@ export function WatchStatus({ watch }: { watch: AnchorWatch }) {
     lost: () => again(lostAt(watch)),
     waiting: () => t('anchor.status.waitingText'),
     doubtful: () => t('anchor.status.doubtfulText'),
-    holding: () => t(`anchor.status.${limited ? 'limitedText' : 'holdingText'}`, { time: clockText(watch.startedAt, zone) }),
+    holding: () =>
+      t(`anchor.status.${limited ? 'limitedText' : 'holdingText'}`, { time: clockText(watch.startedAt, zone) }),
   };
   const { blind } = watch;
   return (
     <>
-      <Banner tone={tone} icon={standing === 'holding' ? 'anchor' : undefined} title={t(`anchor.status.${standing}`)} text={texts[standing]()} />
+      <Banner
+        tone={tone}
+        icon={standing === 'holding' ? 'anchor' : undefined}
+        title={t(`anchor.status.${standing}`)}
+        text={texts[standing]()}
+      />
       {blind && (
         <Banner
           tone="info"

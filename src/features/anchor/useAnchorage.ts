@@ -18,7 +18,8 @@ export function useAnchorage(): Anchorage | null {
   const { anchor, boat } = useStore(setup.state);
   const radiusM = useStore(setup.gear.state, (gear) => gear.radiusM);
   return useMemo(() => {
-    if (watch) return { circle: { lat: watch.lat, lon: watch.lon, radiusM: watch.radiusM }, boat: watch.evidence.latest };
+    if (watch)
+      return { circle: { lat: watch.lat, lon: watch.lon, radiusM: watch.radiusM }, boat: watch.evidence.latest };
     return anchor && { circle: { ...anchor, radiusM }, boat };
   }, [watch, anchor, boat, radiusM]);
 }

@@ -26,7 +26,10 @@ export function useArming() {
     if (!centre || !boat || !isOutside({ ...centre, radiusM }, boat)) return true;
     const widerM = radiusAround(centre, boat);
     const widening = { answer: widerM, label: t('anchor.outside.widen', { radius: length(widerM).text }) };
-    const text = t('anchor.outside.text', { distance: length(metresBetween(centre, boat)).text, radius: length(radiusM).text });
+    const text = t('anchor.outside.text', {
+      distance: length(metresBetween(centre, boat)).text,
+      radius: length(radiusM).text,
+    });
     const chosenM = await ask({ title: t('anchor.outside.title'), text }, [
       ...(isOutside({ ...centre, radiusM: widerM }, boat) ? [] : [widening]),
       { answer: radiusM, label: t('anchor.startAnyway'), look: 'danger' },
@@ -40,7 +43,8 @@ export function useArming() {
     await checks.refresh();
     const gaps = checks.state.getState().gaps ?? [];
     // Arming itself refuses the first two, and a browser's limit is no news that would stop anybody.
-    if (gaps.length === 0 || gaps.some((gap) => gap === 'location' || gap === 'precise' || gap === 'browser')) return true;
+    if (gaps.length === 0 || gaps.some((gap) => gap === 'location' || gap === 'precise' || gap === 'browser'))
+      return true;
     return (await presentSheet<boolean>((close) => <ChecksSheet onStart={() => close(true)} />)) ?? false;
   }
 
@@ -60,7 +64,12 @@ export function useArming() {
       setTrouble(outcome === 'armed' ? null : outcome);
     },
     async stop() {
-      const question = { title: t('anchor.stopTitle'), text: t('anchor.stopText'), yes: t('anchor.stopYes'), no: t('anchor.stopNo') };
+      const question = {
+        title: t('anchor.stopTitle'),
+        text: t('anchor.stopText'),
+        yes: t('anchor.stopYes'),
+        no: t('anchor.stopNo'),
+      };
       if (await askYesNo({ ...question, danger: true })) await anchor.stop();
     },
   };

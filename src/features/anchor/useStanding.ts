@@ -7,7 +7,13 @@ import type { AnchorWatch } from '../../lib/anchor/watch';
 import { SECOND_MS } from '../../lib/time/spans';
 import type { Tone } from '../../theme/palettes';
 
-const TONES: Record<Standing, Tone> = { dragging: 'danger', lost: 'danger', waiting: 'caution', doubtful: 'caution', holding: 'good' };
+const TONES: Record<Standing, Tone> = {
+  dragging: 'danger',
+  lost: 'danger',
+  waiting: 'caution',
+  doubtful: 'caution',
+  holding: 'good',
+};
 
 /** A watch that may not wake anybody is never shown in green. */
 export function useStanding(watch: AnchorWatch) {

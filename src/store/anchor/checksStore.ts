@@ -65,7 +65,11 @@ export function createChecksStore({ services, lifecycle, tracking, signals }: De
   }
 
   async function refresh() {
-    [facts.permission, facts.restricted] = await Promise.all([notifier.permission('siren'), power.isRestricted(), readBattery()]);
+    [facts.permission, facts.restricted] = await Promise.all([
+      notifier.permission('siren'),
+      power.isRestricted(),
+      readBattery(),
+    ]);
     publish();
   }
 
@@ -73,9 +77,11 @@ export function createChecksStore({ services, lifecycle, tracking, signals }: De
     location: () => tracking.allow('foreground'),
     precise: () => tracking.allow('precise'),
     always: () => tracking.allow('always'),
-    task: () => tracking.allow('foreground'),
+    task: tracking.restart,
     notifications: () =>
-      facts.permission?.notifications === 'undetermined' ? notifier.requestPermission() : notifier.openSettings('notifications'),
+      facts.permission?.notifications === 'undetermined'
+        ? notifier.requestPermission()
+        : notifier.openSettings('notifications'),
     exactAlarms: () => notifier.openSettings('exactAlarms'),
     restricted: () => power.openSettings(),
     signals: lifecycle.upkeep,

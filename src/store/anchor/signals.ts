@@ -68,11 +68,15 @@ export function createSignals({ services, settings, lifecycle }: Core) {
     const deadline = Math.ceil(lostAt(watch) / DEADLINE_STEP_MS) * DEADLINE_STEP_MS;
     if (!sounding.includes('gpsLost')) {
       const id = idOf('gpsLost');
-      steps.push(() => keepWaiting(id, deadline, () => notifier.post({ id, at: deadline, ...words('gpsLost', watch) }, 'siren')));
+      steps.push(() =>
+        keepWaiting(id, deadline, () => notifier.post({ id, at: deadline, ...words('gpsLost', watch) }, 'siren')),
+      );
     }
     const everyMs = urgent ? MINUTE_MS : Math.max(MINUTE_MS, deadline - clock.now() + SOUND_MS);
     steps.push(() =>
-      keepWaiting(REPEAT_ID, urgent ?? deadline, () => notifier.repeat({ id: REPEAT_ID, ...words(urgent ?? 'gpsLost', watch) }, everyMs)),
+      keepWaiting(REPEAT_ID, urgent ?? deadline, () =>
+        notifier.repeat({ id: REPEAT_ID, ...words(urgent ?? 'gpsLost', watch) }, everyMs),
+      ),
     );
     return steps;
   }

@@ -26,7 +26,10 @@ export function createTestAlarm({ services: { clock, notifier } }: Core) {
       if ((await notifier.permission('siren')).notifications === 'undetermined') await notifier.requestPermission();
       const at = clock.now() + DELAY_MS;
       state.setState({ dueAt: at });
-      await notifier.post({ id: ID, at, title: t('anchor.alarm.test.title'), body: t('anchor.alarm.test.text') }, 'siren');
+      await notifier.post(
+        { id: ID, at, title: t('anchor.alarm.test.title'), body: t('anchor.alarm.test.text') },
+        'siren',
+      );
     },
     async end() {
       state.setState({ dueAt: null, sounding: false });

@@ -39,7 +39,10 @@ export function createWatchStore(deps: Deps) {
   function wakeWhenDue() {
     const { watch } = state.getState();
     const now = clock.now();
-    const times = [test.state.getState().dueAt, ...(watch ? [lostAt(watch), quietUntil(watch), now + LOOK_EVERY_MS] : [])];
+    const times = [
+      test.state.getState().dueAt,
+      ...(watch ? [lostAt(watch), quietUntil(watch), now + LOOK_EVERY_MS] : []),
+    ];
     const next = Math.min(...times.map((at) => (at !== null && at > now ? at : Infinity)));
     cancelTimer?.();
     if (next < Infinity) cancelTimer = clock.after(next - now, () => lifecycle.spawn(look()));
