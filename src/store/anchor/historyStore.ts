@@ -29,19 +29,22 @@ export function createHistoryStore({ vault, voyages, logbook }: Core & { logbook
     const entry = { at, kind, distanceM: fix && metresBetween(watch, fix) };
     remember([entry]);
     const { activeId } = voyages.list.getState();
-    // The logbook goes first: after a crash in between, both are written again, and it ignores a repeat.
-    if (fix && activeId) await logbook.addAnchorAlarm(activeId, at, fix);
-    await vault.update(KEY, format, (stored = []) => joined(stored, [entry]));
+    // The logbook is queued first: after a crash in between, both are written again, and it ignores a repeat.
+    await Promise.all([
+      fix && activeId && logbook.addAnchorAlarm(activeId, at, fix),
+      vault.update(KEY, format, (stored = []) => joined(stored, [entry])),
+    ]);
   }
 
   return {
     state,
     load: async () => remember((await vault.read(KEY, format)).value ?? []),
     async note(watch: AnchorWatch) {
-      for (const kind of ALARM_KINDS) {
+      const begun = ALARM_KINDS.flatMap((kind) => {
         const at = watch.alarms[kind]?.since;
-        if (at !== undefined && !holds(state.getState().entries, { at, kind })) await record(watch, kind, at);
-      }
+        return at === undefined || holds(state.getState().entries, { at, kind }) ? [] : [record(watch, kind, at)];
+      });
+      await Promise.all(begun);
     },
   };
 }

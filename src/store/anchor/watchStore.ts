@@ -61,8 +61,7 @@ export function createWatchStore(deps: Deps) {
       if (event.type === 'fix' && watch.evidence.trusted === event.fix) trail.add(watch.id, event.fix);
     }
     state.setState({ watch });
-    await Promise.all([signal(), record.save(watch)]);
-    await history.note(watch);
+    await Promise.all([signal(), record.save(watch), history.note(watch)]);
   }
 
   async function look() {
@@ -101,7 +100,9 @@ export function createWatchStore(deps: Deps) {
   test.state.subscribe(() => lifecycle.spawn(signal()));
   tracking.onFixes('anchor', async (fixes) => {
     await restore();
-    await take(fixes.map((fix) => ({ type: 'fix', fix })));
+    // The next batch must not wait behind a write or a notification that hangs. The task itself still waits for both:
+    // for the notifications in the upkeep that follows, and for the writes when it flushes.
+    lifecycle.spawn(take(fixes.map((fix) => ({ type: 'fix', fix }))));
   });
 
   return {
