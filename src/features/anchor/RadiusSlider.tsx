@@ -28,12 +28,20 @@ export function RadiusSlider({ radiusM, onChange }: { radiusM: number; onChange:
 
   // A screen reader, or a scroll that takes the touch away, never lets go. The figure must not stay unapplied.
   const settleAtRest = useEffectEvent(settle);
-  useEffect(() => (slidingM === null ? undefined : clock.after(2 * SECOND_MS, () => settleAtRest(slidingM))), [clock, slidingM]);
+  useEffect(
+    () => (slidingM === null ? undefined : clock.after(2 * SECOND_MS, () => settleAtRest(slidingM))),
+    [clock, slidingM],
+  );
 
   return (
     <Column gap="none">
       <Row>
-        <IconButton icon="remove-circle-outline" label={t('anchor.radius.smaller')} disabled={radiusM <= RADIUS_M.least} onPress={() => settle(shownM - RADIUS_M.step)} />
+        <IconButton
+          icon="remove-circle-outline"
+          label={t('anchor.radius.smaller')}
+          disabled={radiusM <= RADIUS_M.least}
+          onPress={() => settle(shownM - RADIUS_M.step)}
+        />
         <Column gap="none" grow>
           <Txt face="overline" color="quiet" center>
             {t('anchor.radius.label')}
@@ -42,7 +50,12 @@ export function RadiusSlider({ radiusM, onChange }: { radiusM: number; onChange:
             {length(shownM).text}
           </Txt>
         </Column>
-        <IconButton icon="add-circle-outline" label={t('anchor.radius.larger')} disabled={radiusM >= RADIUS_M.most} onPress={() => settle(shownM + RADIUS_M.step)} />
+        <IconButton
+          icon="add-circle-outline"
+          label={t('anchor.radius.larger')}
+          disabled={radiusM >= RADIUS_M.most}
+          onPress={() => settle(shownM + RADIUS_M.step)}
+        />
       </Row>
       <Slider
         aria-label={t('anchor.radius.label')}
