@@ -16,9 +16,9 @@ export function BackupSection() {
   const enabled = usePreference('backupEnabled');
   const everUsed = usePreference('lastBackupAt') !== null;
 
-  async function withInstallId(use: (installId: string) => unknown) {
+  async function withInstallId(then: (installId: string) => unknown) {
     const installId = await install.id();
-    if (installId) await use(installId);
+    if (installId) await then(installId);
     else services.toaster.show('danger', t('backup.code.unavailable'));
   }
   const showCode = (installId: string) =>
