@@ -50,7 +50,10 @@ test.each([
   ['has an endless title', changed((file) => (file.voyage.name = 'x'.repeat(3e6))), /voyage\.name/],
   ['has a path for an id', changed((file) => (file.voyage.id = '../settings')), /voyage\.id/],
   ['has an unknown zone', changed((file) => (file.voyage.timeZone = 'Sea/Baltic')), /voyage\.timeZone/],
-  ['has a latitude of 91', changed((file) => (file.track[2][1] = 91)), /track\[2\]\[1\]/],
+  ['has a latitude of 91', changed((file) => (file.track[2][1] = 91)), /track\[2\]/],
+  ['has a time before 1970', changed((file) => (file.track[1][0] = -1)), /track\[1\]/],
+  ['has half a point', changed((file) => file.track[3].splice(2)), /track\[3\]/],
+  ['has no track', changed((file) => delete file.track), /value of track is/],
   ['is under way but never started', changed((file) => (file.voyage.startedAt = null)), /voyage\.startedAt/],
   ['has one id twice', changed((file) => (file.crew[2].id = file.crew[0].id)), /Cleo has the same id/],
   [

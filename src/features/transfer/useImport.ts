@@ -29,25 +29,20 @@ export function useImport() {
   }
 
   async function store(cargo: Cargo): Promise<Arrival | undefined> {
+    // Without the list, a copy on this phone would be overwritten unasked.
+    if (!voyages.list.getState().known) return void (await tell(t('voyage.listUnreadable'), t('transfer.unchanged')));
     const twin = transfer.twinOf(cargo);
     if (!twin) return transfer.add(cargo);
     const { updatedAt } = cargo.record.voyage;
     const stops = wouldStop(cargo.record);
     const lines = [newerText(updatedAt, twin.updatedAt, timeZone), t('transfer.twin.hint')];
-    if (stops) lines.push(t('transfer.twin.stops'));
+    if (stops) lines.unshift(t('transfer.twin.stops'));
     const risky = stops || updatedAt < twin.updatedAt;
     const way = await ask({ title: t('transfer.twin.title', { name: twin.name }), text: lines.join('\n\n') }, [
       { answer: transfer.replace, label: t('transfer.twin.replace'), look: risky ? 'danger' : 'primary' },
       { answer: transfer.add, label: t('transfer.twin.keepBoth'), look: 'secondary' },
     ]);
     return way?.(cargo);
-  }
-
-  async function report({ record, before }: Arrival) {
-    const { name, meMemberId } = record.voyage;
-    if (!before || meMemberId === null) return services.toaster.show('good', t('transfer.imported', { name }));
-    const moved = movedText(before, record, services.clock.now(), timeZone);
-    await tell(t('transfer.replaced', { name }), moved ?? t('transfer.noneMoved'));
   }
 
   async function settleIn({ voyage, crew }: VoyageRecord) {
@@ -67,8 +62,15 @@ export function useImport() {
     }
     const arrival = await store(reading);
     if (!arrival) return null;
-    await report(arrival);
-    await settleIn(arrival.record);
-    return arrival.record.voyage.id;
+    const { record, before } = arrival;
+    const { id, name, meMemberId } = record.voyage;
+    const stillMe = before && meMemberId !== null;
+    if (stillMe) {
+      const moved = movedText(before, record, services.clock.now(), timeZone);
+      await tell(t('transfer.replaced', { name }), moved ?? t('transfer.noneMoved'));
+    }
+    await settleIn(record);
+    if (!stillMe) services.toaster.show('good', t('transfer.imported', { name }));
+    return id;
   };
 }

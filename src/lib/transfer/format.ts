@@ -16,7 +16,20 @@ export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 const shortText = z.string().max(500);
 const mergedNote = z.string().max(50_000);
 
+/** Most of a file is track, so its points go without names, and are checked by a plain loop for speed. */
+type FilePoint = [at: number, lat: number, lon: number, runM: number];
+
 const { at, lat, lon, runM } = trackPointSchema.shape;
+const ranges = [at, lat, lon, runM].map(({ minValue, maxValue }) => ({ least: minValue ?? 0, most: maxValue ?? 0 }));
+
+const isFilePoint = (point: unknown) =>
+  Array.isArray(point) &&
+  ranges.every(({ least, most }, i) => typeof point[i] === 'number' && point[i] >= least && point[i] <= most);
+
+const trackSchema = z.custom<FilePoint[]>(Array.isArray).superRefine((points, context) => {
+  const bad = points.findIndex((point) => !isFilePoint(point));
+  if (bad >= 0) context.addIssue({ code: 'custom', path: [bad] });
+});
 
 export const voyageFileSchema = z.object({
   format: z.literal(FORMAT_NAME),
@@ -26,8 +39,7 @@ export const voyageFileSchema = z.object({
   crew: z.array(crewMemberSchema.extend({ name: shortText.min(1), emoji: shortText.min(1) })),
   schedule: planHeadSchema.omit({ undo: true }).extend(planListsSchema.shape),
   log: z.array(logEntrySchema.extend({ note: mergedNote.nullable() })),
-  // Most of a file is track, so its points go without names.
-  track: z.array(z.tuple([at, lat, lon, runM])),
+  track: trackSchema,
 });
 export type VoyageFile = z.infer<typeof voyageFileSchema>;
 
