@@ -1,5 +1,5 @@
 import { metresBetween } from '../../src/lib/geo/position';
-import { fixAt, KIEL, minutes, sail } from '../lib/log/sailing';
+import { fixAt, KIEL, minutes, sail, trackOf } from '../lib/log/sailing';
 import { addVoyage, edited, openPhone } from '../support/voyages';
 
 const HOUR = 60;
@@ -137,6 +137,26 @@ describe('watch changes', () => {
     await phone.restart();
     await hear(fixAt(40), fixAt(177), fixAt(181, NORTH));
     expect(await entries()).toMatchObject([{ at: minutes(0) }, { at: minutes(180), position: NORTH }]);
+  });
+
+  test('an entry keeps the forecast wind for its time and place', async () => {
+    const { phone, hear, entryAt } = await underWay();
+    const windAt = jest.spyOn(phone.app.weather, 'windAt').mockReturnValue({ windKn: 14, dirDeg: 250 });
+    await hear(fixAt(180, NORTH));
+    expect(windAt).toHaveBeenCalledWith(minutes(180), expect.objectContaining(NORTH));
+    expect((await entryAt(180)).wind).toEqual({ windKn: 14, dirDeg: 250 });
+    expect((await entryAt(0)).wind).toBeNull();
+  });
+
+  test('dense fixes are stored as the tracker leaves them, across midnight, wild fixes and restarts', async () => {
+    const { phone, hear, log } = await underWay();
+    const fixes = sail([[90, 6, 150]], { startAt: minutes(13 * HOUR), everyS: 10 }).map((fix, index) =>
+      index % 45 === 0 && index > 0 ? { ...fix, lat: fix.lat + 0.002 } : fix,
+    );
+    await hear(...fixes.slice(0, 361));
+    await phone.restart();
+    await hear(...fixes.slice(361));
+    expect((await log()).track).toEqual(trackOf(fixes));
   });
 
   test('ending the voyage logs what was due, and then nothing', async () => {

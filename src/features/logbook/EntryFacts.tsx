@@ -27,8 +27,8 @@ export function EntryFacts({ entry, leg }: LogLine) {
   return (
     <Column gap="none">
       {entry.position ? (
-        <Row wrap gap="none" style={styles.pair}>
-          <Txt face="strong" style={styles.figures}>
+        <Row wrap gap="none">
+          <Txt face="strong" style={[styles.figures, styles.spaced]}>
             {formatPosition(entry.position)}
           </Txt>
           {provenance ? (
@@ -40,9 +40,9 @@ export function EntryFacts({ entry, leg }: LogLine) {
       ) : (
         <NoPosition at={entry.at} />
       )}
-      <Row wrap gap="none" style={styles.pair}>
+      <Row wrap gap="none">
         {handOverTexts(entry).map((text) => (
-          <Txt key={text}>{text}</Txt>
+          <Txt key={text} style={styles.spaced}>{text}</Txt>
         ))}
       </Row>
       {details.filter(Boolean).map((text) => (
@@ -54,4 +54,4 @@ export function EntryFacts({ entry, leg }: LogLine) {
   );
 }
 
-const styles = StyleSheet.create({ pair: { columnGap: space.md }, figures: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ spaced: { paddingRight: space.md }, figures: { fontVariant: ['tabular-nums'] } });
