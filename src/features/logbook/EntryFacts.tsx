@@ -42,7 +42,9 @@ export function EntryFacts({ entry, leg }: LogLine) {
       )}
       <Row wrap gap="none">
         {handOverTexts(entry).map((text) => (
-          <Txt key={text} style={styles.spaced}>{text}</Txt>
+          <Txt key={text} style={styles.spaced}>
+            {text}
+          </Txt>
         ))}
       </Row>
       {details.filter(Boolean).map((text) => (
