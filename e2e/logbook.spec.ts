@@ -130,3 +130,37 @@ test('a long log draws few rows, reads on as it scrolls, and is tied to a map th
     await expect(page.getByRole('heading', { name: 'Tue 1 Jun' })).toBeAttached({ timeout: 300 });
   }).toPass({ intervals: [50] });
 });
+
+test('a leg across 180° is drawn and framed the short way', async ({ page }) => {
+  const phone = await openPhone();
+  await addVoyage(phone);
+  await phone.lock();
+  const fixes = sail([[90, 5.75, 120]], { from: { lat: -17, lon: 179.9 } });
+  await phone.services.clock.advanceTo(fixes.at(-1).at);
+  await phone.deliver(fixes);
+  await launch(page, { phone });
+  await openTab(page, 'Logbook');
+  await expect(page.getByText('Day’s run 11.5 nm')).toBeVisible();
+  await showView(page, 'Map');
+  await expect.poll(() => routePixels(page, page.getByRole('region', { name: /The route/ }))).toBeGreaterThan(30);
+  expect(await mapScaleM(page)).toBeLessThanOrEqual(5 * 1852);
+});
+
+test('starting a voyage says why it wants the position before the browser asks', async ({ page }) => {
+  await page.addInitScript(() => {
+    let state = 'prompt';
+    const query = navigator.permissions.query.bind(navigator.permissions);
+    navigator.permissions.query = async (asked) => (asked.name === 'geolocation' ? { state } : query(asked));
+    navigator.geolocation.getCurrentPosition = (answer) => {
+      state = 'granted';
+      answer({ coords: { latitude: 54.45, longitude: 10.25, accuracy: 5 } });
+    };
+  });
+  await launchOnVoyage(page, { start: false });
+  await page.getByText('Kiel to Bergen').click();
+  await press(page, 'Start voyage');
+  await expect(page.getByRole('dialog', { name: 'Let the logbook write itself?' })).toBeVisible();
+  await press(page, 'Continue');
+  await expect(page.getByText('Logging while this page is open')).toBeVisible();
+  await expect(page.getByText('Last fix just now')).toBeVisible();
+});
