@@ -39,6 +39,8 @@ export function createNotifier(): Notifier {
   }
 
   function wait(notice: TimedNotice, sound: Sound, everyMs?: number) {
+    // The network may be gone by the time it is due.
+    sounds[sound].load();
     waiting.get(notice.id)?.stop();
     const stop = systemClock.after(notice.at - Date.now(), () => {
       // A timer cannot reach further than 24 days.

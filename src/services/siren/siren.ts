@@ -9,19 +9,19 @@ const VIBRATION_MS = [0, 900, 400];
 
 export function createSiren(): Siren {
   let player: AudioPlayer | undefined;
+  let modeSet = false;
   let wanted = false;
 
-  async function load(): Promise<AudioPlayer> {
+  async function prepare() {
+    player ??= Object.assign(createAudioPlayer(SOUND_FILES.siren), { loop: true, volume: 1 });
+    if (modeSet) return;
     // iOS lets a locked phone start audio only in a mode that mixes with other apps.
     await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'duckOthers' });
-    player ??= createAudioPlayer(SOUND_FILES.siren);
-    player.loop = true;
-    player.volume = 1;
-    return player;
+    modeSet = true;
   }
 
   return {
-    prepare: async () => void (await load()),
+    prepare,
     async start() {
       if (!wanted) {
         // Haptics reach only a phone in the hand. The system repeats the vibration by itself.
@@ -29,8 +29,8 @@ export function createSiren(): Siren {
         Vibration.vibrate(VIBRATION_MS, true);
       }
       wanted = true;
-      const loaded = player ?? (await load());
-      if (wanted && !loaded.playing) loaded.play();
+      // A siren in the wrong mode is better than none.
+      await prepare().finally(() => wanted && !player?.playing && player?.play());
     },
     async stop() {
       if (!wanted) return;

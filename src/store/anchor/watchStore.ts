@@ -33,6 +33,8 @@ export function createWatchStore(deps: Deps) {
   /** `broken`: the system holds a watch's notifications, and storage does not give the watch back. */
   const state = createStore(() => ({ watch: null as AnchorWatch | null, broken: false }));
   let known = false;
+  /** Restored, with no fix since. A process that the system starts for a fix was not interrupted. */
+  let resuming = false;
   let batteryReadAt = -Infinity;
   let cancelTimer: (() => void) | undefined;
 
@@ -80,26 +82,30 @@ export function createWatchStore(deps: Deps) {
     // The user may have armed or stopped while storage was answering.
     if (known) return;
     known = reading.state !== 'unreadable';
-    const watch = reading.value && { ...reading.value, restarted: lifecycle.state.getState().inFront };
+    const watch = reading.value;
     if (!watch) return;
+    resuming = true;
     signals.adopt(watch);
-    await trail.load(watch.id);
     state.setState({ watch, broken: false });
     lifecycle.spawn(siren.prepare());
     lifecycle.spawn(tracking.want('anchor', true));
+    await trail.load(watch.id);
   }
 
-  async function noticeBroken() {
-    if (state.getState().watch || !(await signals.areSet())) return;
-    state.setState(({ watch }) => ({ broken: watch === null }));
+  async function resume() {
+    await restore();
+    const { watch } = state.getState();
+    if (watch && resuming) state.setState({ watch: { ...watch, restarted: true } });
+    if (!watch && (await signals.areSet())) state.setState((now) => ({ broken: now.watch === null }));
   }
 
   lifecycle.on('load', async () => void (await Promise.all([history.load(), restore()])));
-  lifecycle.on('open', () => restore().then(noticeBroken));
+  lifecycle.on('open', resume);
   lifecycle.on('upkeep', () => restore().then(look));
   test.state.subscribe(() => lifecycle.spawn(signal()));
   tracking.onFixes('anchor', async (fixes) => {
     await restore();
+    resuming &&= fixes.length === 0;
     // The next batch must not wait behind a write or a notification that hangs. The task itself still waits for both:
     // for the notifications in the upkeep that follows, and for the writes when it flushes.
     lifecycle.spawn(take(fixes.map((fix) => ({ type: 'fix', fix }))));
@@ -112,6 +118,7 @@ export function createWatchStore(deps: Deps) {
       const refusal = locationRefusal(await services.locator.access());
       if (refusal) return refusal;
       known = true;
+      resuming = false;
       batteryReadAt = -Infinity;
       state.setState({ watch: beginWatch(device.newId(), circle, boat, clock.now()), broken: false });
       lifecycle.spawn(siren.prepare());
