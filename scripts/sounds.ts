@@ -1,4 +1,4 @@
-// Synthesises the two alarm sounds: npx tsx scripts/sounds.ts
+// Synthesises the two alarm sounds: npm run sounds
 // Both are 16-bit mono PCM and shorter than 30 s, as iOS asks of a notification sound.
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';

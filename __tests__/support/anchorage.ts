@@ -35,7 +35,6 @@ export async function phoneAtAnchor() {
         .filter(({ sound }) => sound === 'siren')
         .map(({ at, title }) => [(at - DEPARTURE) / 1000, title]),
     waiting: async () => (await notifier.pending()).filter(({ id }) => id.startsWith('anchor-')),
-    history: () =>
-      phone.app.anchor.history.state.getState().entries.map(({ at, kind }) => [(at - DEPARTURE) / 1000, kind]),
+    history: () => phone.app.anchor.state.getState().history.map(({ at, kind }) => [(at - DEPARTURE) / 1000, kind]),
   });
 }

@@ -16,7 +16,7 @@ import { useLength } from './useAnchorage';
 const SHOWN = 10;
 
 export function AlarmHistory() {
-  const entries = useStore(useApp().anchor.history.state, (history) => history.entries);
+  const entries = useStore(useApp().anchor.state, ({ history }) => history);
   const zone = usePhoneZone();
   const length = useLength();
   if (entries.length === 0) return null;

@@ -31,7 +31,7 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
   const focused = useIsFocused();
   const watch = useWatch();
   const anchorage = useAnchorage();
-  const { trouble, dropping, drop, start, stop } = useArming();
+  const { trouble, dropping, mend, drop, start, stop } = useArming();
   useScreenAwake(anchorage !== null);
   useFollowBoat(focused && anchorage !== null && !watch);
   useEffect(() => {
@@ -58,7 +58,7 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
           actions={[
             trouble !== 'noFix' && {
               label: t(`anchor.checks.${trouble}.mend`),
-              onPress: () => anchor.checks.mend(trouble),
+              onPress: () => mend(trouble),
             },
           ]}
         />

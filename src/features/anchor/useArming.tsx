@@ -51,6 +51,10 @@ export function useArming() {
   return {
     trouble,
     dropping,
+    async mend(gap: 'location' | 'precise') {
+      await checks.mend(gap);
+      setTrouble(null);
+    },
     async drop() {
       if (!(await unlock())) return;
       setTrouble(null);

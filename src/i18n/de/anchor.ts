@@ -5,7 +5,7 @@ export const anchorDe: typeof anchorEn = {
   channels: { bell: 'Wachwechsel', siren: 'Ankeralarm' },
   locked: {
     title: 'Ruhig schlafen vor Anker',
-    text: 'Die Ankerwache weckt dich, wenn der Anker slippt, auch bei gesperrtem Handy. Sie gehört zu Pro.',
+    text: 'Die Ankerwache weckt dich, wenn der Anker slippt, auch bei gesperrtem Telefon. Sie gehört zu Pro.',
     action: 'Pro ansehen',
   },
   intro: {
@@ -26,7 +26,7 @@ export const anchorDe: typeof anchorEn = {
     location: 'Die Ankerwache braucht deinen Standort. Erlaube ihn und schalte ihn ein.',
     precise: 'Der ungefähre Standort kann Kilometer danebenliegen. Erlaube zuerst den genauen Standort.',
     noFix:
-      'In 30 Sekunden kam keine gute GPS-Position. Geh mit dem Handy unter freien Himmel und versuch es noch einmal.',
+      'In 30 Sekunden kam keine gute GPS-Position. Geh mit dem Telefon unter freien Himmel und versuch es noch einmal.',
   },
   outside: {
     title: 'Das Boot liegt schon außerhalb des Kreises',
@@ -107,7 +107,7 @@ export const anchorDe: typeof anchorEn = {
     },
     browser: {
       title: 'Funktioniert nur bei offener Seite',
-      text: 'Ein Browser wacht nicht weiter, wenn der Bildschirm gesperrt ist. Nimm zum Schlafen die Handy-App.',
+      text: 'Ein Browser wacht nicht weiter, wenn der Bildschirm gesperrt ist. Nimm zum Schlafen die App fürs Telefon.',
     },
     task: {
       title: 'Die Ortung im Hintergrund startet nicht',
@@ -116,12 +116,12 @@ export const anchorDe: typeof anchorEn = {
     },
     notifications: {
       title: 'Mitteilungen sind aus oder stumm',
-      text: 'Sie geben den Alarm, wenn das Handy gesperrt ist.',
+      text: 'Sie geben den Alarm, wenn das Telefon gesperrt ist.',
       mend: 'Mitteilungen erlauben',
     },
     signals: {
       title: 'Der Alarm ließ sich nicht stellen',
-      text: 'Das Handy hat einen Ton oder eine Mitteilung abgelehnt. Teste den Alarm, bevor du dich darauf verlässt.',
+      text: 'Das Telefon hat einen Ton oder eine Mitteilung abgelehnt. Teste den Alarm, bevor du dich darauf verlässt.',
       mend: 'Noch einmal versuchen',
     },
     exactAlarms: {
@@ -135,7 +135,7 @@ export const anchorDe: typeof anchorEn = {
       mend: 'Einschränkung aufheben',
     },
     charger: {
-      title: 'Das Handy lädt nicht',
+      title: 'Das Telefon lädt nicht',
       text: 'Eine Nacht mit GPS kann den Akku leeren. Bei %{percent}\u00a0% geht ein Alarm los.',
       mend: 'Ist jetzt angesteckt',
     },
@@ -144,7 +144,7 @@ export const anchorDe: typeof anchorEn = {
     button: 'Alarm testen',
     hint: 'Dreh Wecker- und Medienlautstärke auf. Teste bei laufender Wache, dann hörst du ihn wie in der Nacht.',
     coming: 'Der Alarm geht in %{time} los',
-    comingText: 'Sperr jetzt das Handy und leg es dorthin, wo es nachts liegt.',
+    comingText: 'Sperr jetzt das Telefon und leg es dorthin, wo es nachts liegt.',
   },
   alarm: {
     drag: {
@@ -155,7 +155,7 @@ export const anchorDe: typeof anchorEn = {
       title: 'Keine GPS-Position',
       text: 'Die Ankerwache hat seit %{time} keine Position und merkt nicht, ob das Boot treibt. Sieh nach dem Boot und öffne Crew Watch.',
     },
-    battery: { title: 'Akku fast leer', text: 'Steck das Handy an, sonst endet die Ankerwache mit dem Akku.' },
+    battery: { title: 'Akku fast leer', text: 'Steck das Telefon an, sonst endet die Ankerwache mit dem Akku.' },
     broken: {
       title: 'Ankerwache unterbrochen',
       text: 'Sie lief, aber ihr gespeicherter Stand ist nicht lesbar. Sieh nach dem Boot, beende diese Wache und setz den Anker neu.',

@@ -1,30 +1,32 @@
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
 
 import { ALARM_KINDS, type AnchorWatch } from '../../lib/anchor/watch';
 import { metresBetween } from '../../lib/geo/position';
 import type { Core } from '../core';
 import type { LogbookStore } from '../logbook/logbookStore';
+import { type AnchorState, type PastAlarm, pastAlarmSchema } from './anchorState';
 
 const KEY = 'anchor/history';
 const MOST_ENTRIES = 100;
 
-const entrySchema = z.object({ at: z.number(), kind: z.enum(ALARM_KINDS), distanceM: z.number().nullable() });
-const format = { version: 1, schema: z.array(entrySchema) };
-type Entry = z.infer<typeof entrySchema>;
+const format = { version: 1, schema: z.array(pastAlarmSchema) };
 
-const holds = (entries: Entry[], { at, kind }: Omit<Entry, 'distanceM'>) =>
+const holds = (entries: PastAlarm[], { at, kind }: Omit<PastAlarm, 'distanceM'>) =>
   entries.some((entry) => entry.at === at && entry.kind === kind);
 
-const joined = (entries: Entry[], more: Entry[]) =>
+const joined = (entries: PastAlarm[], more: PastAlarm[]) =>
   [...entries, ...more.filter((entry) => !holds(entries, entry))].sort((a, b) => a.at - b.at).slice(-MOST_ENTRIES);
 
-/** The moment each alarm first sounded, oldest first. A drag also goes into the logbook of the active voyage. */
-export function createHistoryStore({ vault, voyages, logbook }: Core & { logbook: LogbookStore }) {
-  const state = createStore(() => ({ entries: [] as Entry[] }));
-  const remember = (more: Entry[]) => state.setState(({ entries }) => ({ entries: joined(entries, more) }));
+/** Keeps each alarm once. A drag also goes into the logbook of the active voyage. */
+export function createHistoryStore({
+  vault,
+  voyages,
+  logbook,
+  state,
+}: Core & { logbook: LogbookStore; state: AnchorState }) {
+  const remember = (more: PastAlarm[]) => state.setState(({ history }) => ({ history: joined(history, more) }));
 
-  async function record(watch: AnchorWatch, kind: Entry['kind'], at: number) {
+  async function record(watch: AnchorWatch, kind: PastAlarm['kind'], at: number) {
     const fix = kind === 'drag' ? watch.evidence.latest : null;
     const entry = { at, kind, distanceM: fix && metresBetween(watch, fix) };
     remember([entry]);
@@ -37,12 +39,11 @@ export function createHistoryStore({ vault, voyages, logbook }: Core & { logbook
   }
 
   return {
-    state,
     load: async () => remember((await vault.read(KEY, format)).value ?? []),
     async note(watch: AnchorWatch) {
       const begun = ALARM_KINDS.flatMap((kind) => {
         const at = watch.alarms[kind]?.since;
-        return at === undefined || holds(state.getState().entries, { at, kind }) ? [] : [record(watch, kind, at)];
+        return at === undefined || holds(state.getState().history, { at, kind }) ? [] : [record(watch, kind, at)];
       });
       await Promise.all(begun);
     },

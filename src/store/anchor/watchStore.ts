@@ -1,11 +1,10 @@
-import { createStore } from 'zustand/vanilla';
-
 import { decide, lostAt, quietUntil, type WatchEvent } from '../../lib/anchor/decide';
-import { type AlarmKind, type AnchorWatch, beginWatch, type Circle } from '../../lib/anchor/watch';
+import { type AlarmKind, beginWatch, type Circle } from '../../lib/anchor/watch';
 import type { Fix } from '../../lib/geo/position';
 import { SECOND_MS } from '../../lib/time/spans';
 import type { Core } from '../core';
 import type { TrackingStore } from '../tracking/trackingStore';
+import type { AnchorState } from './anchorState';
 import { type createChecksStore, locationRefusal } from './checksStore';
 import type { createHistoryStore } from './historyStore';
 import type { createSignals } from './signals';
@@ -15,6 +14,7 @@ import { createWatchRecord } from './watchRecord';
 
 type Deps = Core & {
   tracking: TrackingStore;
+  state: AnchorState;
   signals: ReturnType<typeof createSignals>;
   checks: ReturnType<typeof createChecksStore>;
   history: ReturnType<typeof createHistoryStore>;
@@ -27,11 +27,9 @@ const LOOK_EVERY_MS = 15 * SECOND_MS;
 
 /** The running watch. Memory rules: it decides and sounds first, and stores afterwards. */
 export function createWatchStore(deps: Deps) {
-  const { services, lifecycle, tracking, signals, checks, history, trail, test } = deps;
+  const { state, services, lifecycle, tracking, signals, checks, history, trail, test } = deps;
   const { clock, device, siren } = services;
   const record = createWatchRecord(deps);
-  /** `broken`: the system holds a watch's notifications, and storage does not give the watch back. */
-  const state = createStore(() => ({ watch: null as AnchorWatch | null, broken: false }));
   let known = false;
   /** Restored, with no fix since. A process that the system starts for a fix was not interrupted. */
   let resuming = false;
