@@ -1,7 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { SPOT } from '../__tests__/support/anchorage';
 import { addVoyage, DEPARTURE, openPhone } from '../__tests__/support/voyages';
+import { displaced } from '../src/lib/geo/position';
+import { drainPromises } from '../src/services/clock/localClock';
 import { keepLocal, launch, openTab, press, test } from './support/app';
 
 const UPLOADS = '**/backups/*';
@@ -155,4 +158,30 @@ test('a local purchase outlasts the 503 of a plain server, and a refusal removes
   await page.clock.fastForward('02:00:00');
   await expect(page.getByText(/so Pro is locked/)).toBeVisible();
   await expect(page.getByRole('button', { name: /Crew Watch Pro/ })).toBeVisible();
+});
+
+test('a refusal leaves an armed anchor watch running, across a restart too', async ({ page, context }) => {
+  const moveTo = ({ lat, lon }) => context.setGeolocation({ latitude: lat, longitude: lon, accuracy: 5 });
+  await context.grantPermissions(['geolocation']);
+  await moveTo(SPOT);
+  await page.route('**/entitlement/verify', (route) => route.fulfill({ status: 403 }));
+  const phone = await openPhone();
+  phone.services.backend.condition = 'down';
+  await phone.app.entitlement.buy();
+  await addVoyage(phone);
+  await drainPromises();
+  // The purchase is checked again after an hour, which is a minute after this.
+  await launch(page, { phone, at: DEPARTURE + 59 * 60_000 });
+  await openTab(page, 'Anchor');
+  await press(page, 'Drop anchor here');
+  for (let i = 0; i < 4; i++) await press(page, 'Smaller radius');
+  await press(page, 'Start anchor watch');
+  await expect(page.getByText('Holding', { exact: true })).toBeVisible();
+
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText(/so Pro is locked/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Stop anchor watch' })).toBeVisible();
+  await page.reload();
+  await moveTo(displaced(SPOT, 90, 45));
+  await expect(page.getByRole('alertdialog', { name: 'Anchor dragging' })).toBeVisible();
 });
