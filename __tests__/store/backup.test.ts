@@ -115,9 +115,10 @@ describe('sending', () => {
   });
 
   test('a deleted backup stays deleted until the voyage changes', async () => {
+    id = await addVoyage(phone, { start: false, endAt: now() + DAY_MS });
     await turnOn();
     await phone.app.backup.remove(await phone.app.install.id(), id);
-    await wait(2 * MINUTE_MS);
+    await wait(2 * HOUR_MS);
     expect([stateOf(), await stored()]).toEqual(['removed', null]);
     await rename('Again');
     await wait(MINUTE_MS);
