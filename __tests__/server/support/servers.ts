@@ -49,7 +49,10 @@ if (hasPostgres) DATABASES.push(['PostgreSQL', freshPostgres]);
 /** Rejects with the command's output if it ends before it listens. */
 export async function startServer(settings: Settings, cwd = freshFolder()) {
   const child = spawn(process.execPath, [COMMAND], { cwd, env: { NODE_ENV: 'production', PORT: '0', ...settings } });
-  const ended = once(child, 'close');
+  // A run that crashes never reaches its clean-up.
+  const kill = () => child.kill('SIGKILL');
+  process.once('exit', kill);
+  const ended = once(child, 'close').finally(() => process.off('exit', kill));
   const stop = async (signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> => {
     child.kill(signal);
     return (await ended)[0];
