@@ -70,17 +70,19 @@ export function assertComingWatches(record: VoyageRecord, now: number): void {
   });
 }
 
-/** A coming watch names the cook of its day unless the cook is on deck, and no cook is away on their day. */
+/** A coming watch names the cook of its day unless the cook is on deck or away, and a cook is found if one is free. */
 export function assertComingGalley(record: VoyageRecord, now: number): void {
   const { slots, days } = record.plan;
+  const cooksAt = (at: number) => freeFor(record, at, 'onGalleyList');
   for (const slot of slots.filter(({ startAt }) => startAt > now)) {
     const cook = days.find((day) => day.startAt <= slot.startAt && slot.startAt < day.endAt)!.galleyMemberId;
-    assert.equal(slot.galleyMemberId, cook && slot.memberIds.includes(cook) ? null : cook, `cook of ${when(slot)}`);
+    const named = cook && !slot.memberIds.includes(cook) && cooksAt(slot.startAt).includes(cook) ? cook : null;
+    assert.equal(slot.galleyMemberId, named, `cook of ${when(slot)}`);
   }
   for (const day of days.filter(({ endAt }) => endAt > now)) {
-    const free = freeFor(record, Math.max(day.startAt, now, record.voyage.startAt), 'onGalleyList');
-    if (day.galleyMemberId) assert(free.includes(day.galleyMemberId), `cook of ${day.date}`);
-    else assert(day.startAt <= now || free.length === 0, `no cook on ${day.date}`);
+    const free = cooksAt(Math.max(day.startAt, now, record.voyage.startAt));
+    if (day.startAt > now && free.length > 0) assert(free.includes(day.galleyMemberId!), `cook of ${day.date}`);
+    if (day.galleyMemberId) assert(cooksAt(day.endAt).includes(day.galleyMemberId), `cook of ${day.date}`);
   }
 }
 

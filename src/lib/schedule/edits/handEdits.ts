@@ -27,9 +27,8 @@ function replaced<Item extends Span>(items: Item[], changed: Item[]): Item[] {
 
 /** Puts watches and days in the place of those with the same start, and lets the coming watches name their cooks. */
 export function withChanged(record: VoyageRecord, now: number, slots: WatchSlot[], days: DutyDay[]): VoyageRecord {
-  const allDays = replaced(record.plan.days, days);
-  const allSlots = withCooks(replaced(record.plan.slots, slots), allDays, frozenCount(record, now));
-  return withPlan(record, { slots: allSlots, days: allDays });
+  const plan = { ...record.plan, slots: replaced(record.plan.slots, slots), days: replaced(record.plan.days, days) };
+  return withPlan(record, { days: plan.days, slots: withCooks(plan, frozenCount(record, now)) });
 }
 
 function manned(slot: WatchSlot, memberIds: string[], why: Reason[] = memberIds.map(() => 'byHand')): WatchSlot {

@@ -3,7 +3,7 @@ import { enterRoster, ledgerAfter } from '../ledger';
 import { slotIndexAt } from '../lookup';
 import { nightMsOf } from '../nights';
 import type { Reason, VoyageRecord, WatchSlot } from '../plan';
-import { firstIn, inTurn, longestRested, restedFirst } from '../planning/ranking';
+import { firstIn, inTurn, longestRested, restedFirst, sparing } from '../planning/ranking';
 import { withPlan } from '../planning/replan';
 
 /**
@@ -33,7 +33,7 @@ export function relieve(record: VoyageRecord, id: string, now: number): VoyageRe
   const order = voyage.system === 'fixed' ? longestRested : inTurn;
   const called = firstIn(
     ledger.hands.filter((hand) => !staying.includes(hand.id)),
-    restedFirst(order, slot.startAt, next?.isManualEdit ? next.memberIds : undefined),
+    restedFirst(order, slot.startAt, next?.isManualEdit ? sparing(next.memberIds) : undefined),
     Math.min(1, voyage.watchSize - staying.length),
   );
 

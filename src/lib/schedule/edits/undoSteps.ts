@@ -14,8 +14,8 @@ const MOST_CHARACTERS = 100_000;
 const REMEMBERED_MS = 31 * DAY_MS;
 
 /** The near future, and every hand edit after it. */
-function remembered<Item extends Span & { isManualEdit: boolean }>(items: Item[], from: number, now: number): Item[] {
-  const until = Math.max(now, items[from]?.startAt ?? 0) + REMEMBERED_MS;
+function remembered<Item extends Span & { isManualEdit: boolean }>(items: Item[], from: number): Item[] {
+  const until = (items[from]?.startAt ?? 0) + REMEMBERED_MS;
   return items.slice(from).filter((item) => item.startAt < until || item.isManualEdit);
 }
 
@@ -65,8 +65,8 @@ function planBefore(before: VoyageRecord, { record: { plan }, replans }: Step, n
   const frozen = frozenCount(before, now);
   return {
     replanned: true,
-    slots: pack(remembered(slots, Math.max(0, frozen - 1), now), before.crew),
-    days: remembered(days, frozen > 0 ? countOver(days, now) : 0, now),
+    slots: pack(remembered(slots, Math.max(0, frozen - 1)), before.crew),
+    days: remembered(days, frozen > 0 ? countOver(days, now) : 0),
   };
 }
 

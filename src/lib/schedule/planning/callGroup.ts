@@ -3,7 +3,7 @@ import type { Reason } from '../plan';
 import { calledAt, tooFewForGroups } from './groups';
 import type { LineUp } from './lineUp';
 import type { Opening } from './openings';
-import { longestRested, restedFirst } from './ranking';
+import { longestRested, restedFirst, sparing } from './ranking';
 
 /** `needsNewGroups`: someone would stand on from the last watch, and nobody can stand in. */
 type GroupCall = { memberIds: string[]; why: Reason[]; needsNewGroups: boolean };
@@ -28,7 +28,7 @@ export function callGroup(
   const nextIds = next?.pin?.memberIds ?? calledAt(groups, turn + 1, watchSize);
   const spare = ledger.hands
     .filter((hand) => !due.includes(hand.id))
-    .sort(restedFirst(longestRested, startAt, nextIds))
+    .sort(restedFirst(longestRested, startAt, sparing(nextIds)))
     .map((hand) => hand.id);
   if (pin) {
     const added = spare.slice(0, Math.max(0, watchSize - due.length));

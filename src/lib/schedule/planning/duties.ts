@@ -1,14 +1,14 @@
 import type { Work } from '../../async/work';
 import type { LostEdit } from '../change';
-import { bosuns, cooks, freeDuring, idsOf } from '../eligibility';
-import { countOver, dayAt, type Span } from '../lookup';
+import { bosuns, cooks, idsOf } from '../eligibility';
+import { countOver, dayAt } from '../lookup';
 import type { DutyDay, VoyageRecord } from '../plan';
 import { chooseCook } from './galley';
 import { PAUSE_EVERY } from './openings';
-import { bookAhead } from './pins';
+import { bookAhead } from './bending';
 import { firstIn } from './ranking';
 import { createRota, type Rota } from './rota';
-import { shipDaysAfter, todayOn } from './shipDays';
+import { freeForDay, shipDaysAfter, todayOn, type ShipDay } from './shipDays';
 
 function rotasAfter(days: DutyDay[]) {
   const [galley, bosun] = [createRota(), createRota()];
@@ -44,8 +44,7 @@ export function* planDuties(record: VoyageRecord, settledAt: number): Work<{ day
   const traded = new Map(plan.days.slice(over).flatMap((day) => (day.isManualEdit ? [[day.date, day]] : [])));
 
   const [cookIds, bosunIds] = [idsOf(cooks(record)), idsOf(bosuns(record))];
-  const free = (ids: string[], day: Span) =>
-    freeDuring(ids, plan.absences, { startAt: Math.max(day.startAt, settledAt, voyage.startAt), endAt: day.endAt });
+  const free = (ids: string[], day: ShipDay) => freeForDay(record, ids, day, settledAt);
   const pins = open.map((day) => among(free(cookIds, day), traded.get(day.date)?.galleyMemberId));
   const pinnedAt = (index: number) => (pins[index] ? [pins[index]] : undefined);
   const bookings = bookAhead(open.length, pinnedAt, () => cookIds.length);

@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../../time/spans';
 import { instantIn } from '../../time/zone';
+import { freeDuring } from '../eligibility';
 import { countOver, overlapMs } from '../lookup';
-import type { DutyDay, WatchSlot } from '../plan';
+import type { Plan, WatchSlot } from '../plan';
 import { firstIn } from './ranking';
 import type { Rota } from './rota';
 import type { ShipDay } from './shipDays';
@@ -29,15 +30,19 @@ export function chooseCook(ids: string[], rota: Rota, slots: WatchSlot[], timeZo
   return firstIn(ids, order, 1)[0] ?? null;
 }
 
-/** Each watch from index `from` on names the cook of the day it starts in, unless the cook is on deck in it. */
-export function withCooks(slots: WatchSlot[], days: DutyDay[], from: number): WatchSlot[] {
+/** Each watch from index `from` on names the cook of the day it starts in, unless the cook is on deck or stood down. */
+export function withCooks(
+  { slots, days, absences }: Pick<Plan, 'slots' | 'days' | 'absences'>,
+  from: number,
+): WatchSlot[] {
   const named = [...slots];
   let today = countOver(days, slots[from]?.startAt ?? 0);
   for (let index = from; index < slots.length; index++) {
     const slot = slots[index]!;
     while (today < days.length && days[today]!.endAt <= slot.startAt) today++;
     const cook = days[today]?.galleyMemberId ?? null;
-    const galleyMemberId = cook !== null && slot.memberIds.includes(cook) ? null : cook;
+    const busy = cook !== null && (slot.memberIds.includes(cook) || freeDuring([cook], absences, slot).length === 0);
+    const galleyMemberId = busy ? null : cook;
     if (galleyMemberId !== slot.galleyMemberId) named[index] = { ...slot, galleyMemberId };
   }
   return named;

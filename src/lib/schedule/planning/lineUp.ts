@@ -9,7 +9,7 @@ import { BLOCKS_A_DAY, type Opening } from './openings';
 export type LineUp = { groups: string[][]; turn: number };
 
 /** `stood` holds at least the last day's watches, and `coming` the next day's. */
-export type Scene = { ledger: Ledger; watchSize: number; stood: WatchSlot[]; coming: Opening[] };
+type Scene = { ledger: Ledger; watchSize: number; stood: WatchSlot[]; coming: Opening[] };
 
 /** What speaks against a line-up, the weightiest first. */
 function drawbacks({ groups, turn }: LineUp, { ledger, watchSize, stood, coming }: Scene) {
@@ -39,15 +39,12 @@ function best(lineUps: LineUp[], scene: Scene) {
     });
 }
 
-const everyStart = (groups: string[][]) => lapStarts(groups).map((turn) => ({ groups, turn }));
-
-/** Where the blocks have shifted under the groups, they go on with the turn that is due, unless another is kinder. */
-export const resumeGroups = (due: LineUp, scene: Scene): LineUp => best([due, ...everyStart(due.groups)], scene);
-
 /** New groups in list order, starting with the best rested. Where that would mean a double watch, rest wins. */
 export function formAnew(scene: Scene): LineUp {
   const { handIds, startAt } = scene.coming[0]!;
-  const inListOrder = best(everyStart(formGroups(handIds, scene.watchSize)), scene);
+  const groups = formGroups(handIds, scene.watchSize);
+  const starts = lapStarts(groups).map((turn) => ({ groups, turn }));
+  const inListOrder = best(starts, scene);
   if (inListOrder.doubles === 0) return inListOrder;
   const tired = handIds.filter((id) => handOf(scene.ledger, id).offAt === startAt);
   const rested = handIds.filter((id) => !tired.includes(id));

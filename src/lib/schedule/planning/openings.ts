@@ -28,9 +28,6 @@ export const PAUSE_EVERY = 64;
 
 const blockStartsOn = (timeZone: string, date: IsoDate) => BLOCK_HOURS.map((hour) => instantIn(timeZone, date, hour));
 
-export const startsBlock = (timeZone: string, at: number): boolean =>
-  blockStartsOn(timeZone, dateIn(timeZone, at)).includes(at);
-
 /** Gives the end of the Swedish block that holds each of a rising series of moments. */
 function blockEnds(timeZone: string, from: number): (at: number) => number {
   let date = dateIn(timeZone, from);

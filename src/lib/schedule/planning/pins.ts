@@ -42,26 +42,3 @@ export function pinHandEdits(voyage: VoyageSetup, laidOut: Opening[], edited: Wa
   }
   return { openings, lost };
 }
-
-/**
- * A turn set by hand counts from a lap before it, and so takes the place of its owner's ordinary turn.
- * Gives, for each index, whose turn starts to count there and the index of that turn.
- */
-export function bookAhead(
-  count: number,
-  pinnedAt: (index: number) => readonly string[] | undefined,
-  lapAt: (index: number) => number,
-): Map<number, { id: string; index: number }[]> {
-  const bookings = new Map<number, { id: string; index: number }[]>();
-  const bookedFrom = new Map<string, number>();
-  for (let index = count - 1; index >= 0; index--) {
-    const ids = pinnedAt(index);
-    if (!ids) continue;
-    for (const id of ids) {
-      const from = Math.max(0, Math.min(index + 1, bookedFrom.get(id) ?? Infinity) - lapAt(index));
-      bookedFrom.set(id, from);
-      bookings.set(from, [...(bookings.get(from) ?? []), { id, index }]);
-    }
-  }
-  return bookings;
-}

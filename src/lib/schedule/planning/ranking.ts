@@ -21,9 +21,14 @@ export function firstIn<Item>(items: readonly Item[], order: Order<Item>, count:
   return first;
 }
 
-/** An order in which those who have just stood come last, and before them those set by hand for the next watch. */
-export function restedFirst(order: Order<Hand>, startAt: number, nextIds: readonly string[] | undefined): Order<Hand> {
-  if (!nextIds) return (a, b) => Number(a.offAt === startAt) - Number(b.offAt === startAt) || order(a, b);
-  const strain = (hand: Hand) => (hand.offAt === startAt ? 2 : 0) + Number(nextIds.includes(hand.id));
+/** How much reason there is to spare someone a watch for the sake of a later one: up to 1, and negative to call them. */
+export type Sparing = ReadonlyMap<string, number>;
+
+export const sparing = (ids: readonly string[]): Sparing => new Map(ids.map((id) => [id, 1]));
+
+/** An order in which those who have just stood come last, and before them those who are to be spared. */
+export function restedFirst(order: Order<Hand>, startAt: number, spare: Sparing | undefined): Order<Hand> {
+  if (!spare) return (a, b) => Number(a.offAt === startAt) - Number(b.offAt === startAt) || order(a, b);
+  const strain = (hand: Hand) => (hand.offAt === startAt ? 3 : 0) + (spare.get(hand.id) ?? 0);
   return (a, b) => strain(a) - strain(b) || order(a, b);
 }

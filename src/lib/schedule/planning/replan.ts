@@ -56,7 +56,11 @@ export function* replan(record: VoyageRecord, now: number, scope = futureOf(reco
   const watches = yield* planWatches(record, scope.keep, until);
   const { days, lost } = yield* planDuties(withPlan(record, { slots: watches.slots }), scope.settledAt);
   const changes = {
-    slots: reuse(withCooks(watches.slots, days, scope.cooksFrom), record.plan.slots, sameSlot),
+    slots: reuse(
+      withCooks({ ...record.plan, slots: watches.slots, days }, scope.cooksFrom),
+      record.plan.slots,
+      sameSlot,
+    ),
     days: reuse(days, record.plan.days, sameDay),
     generated: true,
   };

@@ -3,8 +3,8 @@ import { enterRoster, enterWatch, handOf, type Hand, type Ledger } from '../ledg
 import { lengthMs } from '../lookup';
 import type { Reason, Roster, WatchSlot } from '../plan';
 import { PAUSE_EVERY, type Opening } from './openings';
-import { bookAhead } from './pins';
-import { firstIn, inTurn, restedFirst } from './ranking';
+import { bookAhead, clearTheWay } from './bending';
+import { firstIn, inTurn, restedFirst, type Sparing } from './ranking';
 import { filled, holds } from './slots';
 
 /** An opening, with what the watches set by hand after it ask of it. */
@@ -12,8 +12,7 @@ export type Turn = {
   opening: Opening;
   /** Hours set by hand that count from here on. */
   booked: { id: string; ms: number }[];
-  /** Who is set by hand for the next watch. */
-  nextIds: string[] | undefined;
+  spare: Sparing | undefined;
 };
 
 const NONE: Turn['booked'] = [];
@@ -21,10 +20,11 @@ const NONE: Turn['booked'] = [];
 export function turnsOf(openings: Opening[], watchSize: number): Turn[] {
   const lapAt = (index: number) => Math.ceil(openings[index]!.handIds.length / watchSize);
   const bookings = bookAhead(openings.length, (index) => openings[index]!.pin?.memberIds, lapAt);
+  const spared = clearTheWay(openings, watchSize);
   return openings.map((opening, at) => ({
     opening,
     booked: bookings.get(at)?.map(({ id, index }) => ({ id, ms: lengthMs(openings[index]!) })) ?? NONE,
-    nextIds: openings[at + 1]?.pin?.memberIds,
+    spare: spared.get(at),
   }));
 }
 
@@ -48,10 +48,10 @@ function reasonOver(hand: Hand, below: Hand | undefined): Reason {
 }
 
 /** Whom the plain rule calls, besides those who are set by hand, and why. */
-export function callInTurn(ledger: Ledger, { opening, nextIds }: Turn, watchSize: number) {
+export function callInTurn(ledger: Ledger, { opening, spare }: Turn, watchSize: number) {
   const { pin, startAt } = opening;
   const free = pin ? ledger.hands.filter((hand) => !pin.memberIds.includes(hand.id)) : ledger.hands;
-  const called = firstIn(free, restedFirst(inTurn, startAt, nextIds), watchSize - (pin?.memberIds.length ?? 0));
+  const called = firstIn(free, restedFirst(inTurn, startAt, spare), watchSize - (pin?.memberIds.length ?? 0));
   const below = firstIn(free, inTurn, called.length + 1).find((hand) => !called.includes(hand));
   return { memberIds: called.map((hand) => hand.id), why: called.map((hand) => reasonOver(hand, below)) };
 }

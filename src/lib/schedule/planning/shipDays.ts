@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '../../time/spans';
 import { dateIn, instantIn, shiftDate, type IsoDate } from '../../time/zone';
 import type { VoyageSetup } from '../../voyage/voyage';
+import { freeDuring } from '../eligibility';
 import type { Span } from '../lookup';
+import type { VoyageRecord } from '../plan';
 
 export type ShipDay = Span & { date: IsoDate };
 
@@ -26,4 +28,14 @@ export function shipDaysAfter(voyage: VoyageSetup, previous: ShipDay | undefined
     date = shiftDate(date, 1);
   }
   return days;
+}
+
+const SUPPER_HOUR = 18;
+
+/** Those of `ids` who are available for all that is left of a day. Failing them, those who are back by supper. */
+export function freeForDay({ voyage, plan }: VoyageRecord, ids: string[], day: ShipDay, now: number): string[] {
+  const freeFrom = (at: number) =>
+    freeDuring(ids, plan.absences, { startAt: Math.max(at, now, voyage.startAt), endAt: day.endAt });
+  const allDay = freeFrom(day.startAt);
+  return allDay.length > 0 || ids.length === 0 ? allDay : freeFrom(instantIn(voyage.timeZone, day.date, SUPPER_HOUR));
 }

@@ -20,7 +20,7 @@ function* asLastStep<Result>(work: Work<Result>): Work<Result> {
 function* man(voyage: VoyageSetup, kept: WatchSlot[], openings: Opening[], extending: boolean): Work<WatchSlot[]> {
   if (openings.length === 0) return [];
   const ledger = ledgerAfter(voyage, kept);
-  if (voyage.system === 'fixed') return yield* turnGroups(ledger, openings, kept, voyage);
+  if (voyage.system === 'fixed') return yield* turnGroups(ledger, openings, kept, voyage.watchSize);
   const turns = turnsOf(openings, voyage.watchSize);
   if (!voyage.shareNights) return yield* rotate(ledger, turns, voyage.watchSize);
 

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../../time/spans';
 import type { Hand } from '../../ledger';
 import type { Opening } from '../openings';
-import { firstIn, inTurn, restedFirst } from '../ranking';
+import { firstIn, inTurn, restedFirst, type Sparing } from '../ranking';
 import type { Turn } from '../rotation';
 import type { Split, Stretch } from './stretch';
 
@@ -40,12 +40,12 @@ export function book(queue: Hand[], { booked }: Turn): Hand[] {
   return queue.map((hand) => ({ ...hand, deckMs: hand.deckMs + bookedMs(hand) })).sort(inTurn);
 }
 
-function plainCall(queue: Hand[], { startAt, pin }: Opening, nextIds: string[] | undefined, size: number): Hand[] {
+function plainCall(queue: Hand[], { startAt, pin }: Opening, spare: Sparing | undefined, size: number): Hand[] {
   const first = queue.slice(0, size);
-  if (!pin && !nextIds && first.every((hand) => hand.offAt < startAt)) return first;
+  if (!pin && !spare && first.every((hand) => hand.offAt < startAt)) return first;
   const pinned = queue.filter((hand) => pin?.memberIds.includes(hand.id));
   const free = queue.filter((hand) => !pinned.includes(hand));
-  return [...pinned, ...firstIn(free, restedFirst(inTurn, startAt, nextIds), size - pinned.length)];
+  return [...pinned, ...firstIn(free, restedFirst(inTurn, startAt, spare), size - pinned.length)];
 }
 
 /** The draft after a watch, as yet without a forecast. */
@@ -95,12 +95,7 @@ function deviate(draft: Draft, index: number, called?: Hand[], split?: Split): D
 function splitWatch(draft: Draft, index: number, split: Split, stretch: Stretch): Draft {
   const [first, second] = split.halves;
   const half = stand(draft, plainCall(draft.queue, first, undefined, stretch.size), first, stretch);
-  const whole = stand(
-    half,
-    plainCall(half.queue, second, stretch.turns[index]!.nextIds, stretch.size),
-    second,
-    stretch,
-  );
+  const whole = stand(half, plainCall(half.queue, second, stretch.turns[index]!.spare, stretch.size), second, stretch);
   whole.dogDay = split.day;
   whole.dogCost += DOG_COST + split.offCustom;
   return deviate(whole, index, undefined, split);
@@ -114,15 +109,13 @@ function extremes(called: Hand[]): Hand[] {
 }
 
 /** Other people for a turn: one who is called early, or the whole next watch. */
-function otherCalls(queue: Hand[], called: Hand[], { opening, nextIds }: Turn, stretch: Stretch): Hand[][] {
+function otherCalls(queue: Hand[], called: Hand[], { opening, spare }: Turn, stretch: Stretch): Hand[][] {
   const { size, leastRestMs, watchMs } = stretch;
   // Only people level on hours change places, or nearly level after a watch that was cut short.
   const level = (early: Hand, spared: Hand) => early.deckMs - spared.deckMs < watchMs / 2;
   const waiting = queue
     .slice(0, size + REACH)
-    .filter(
-      (hand) => opening.startAt - hand.offAt >= leastRestMs && !called.includes(hand) && !nextIds?.includes(hand.id),
-    );
+    .filter((hand) => opening.startAt - hand.offAt >= leastRestMs && !called.includes(hand) && !spare?.has(hand.id));
   const calls: Hand[][] = [];
   for (const spared of extremes(called)) {
     for (const early of waiting) {
@@ -138,7 +131,7 @@ function otherCalls(queue: Hand[], called: Hand[], { opening, nextIds }: Turn, s
 export function continuations(draft: Draft, index: number, stretch: Stretch, dogs: boolean): Draft[] {
   const turn = stretch.turns[index]!;
   const { opening } = turn;
-  const called = plainCall(draft.queue, opening, turn.nextIds, stretch.size);
+  const called = plainCall(draft.queue, opening, turn.spare, stretch.size);
   const drafts = [stand(draft, called, opening, stretch)];
   if (opening.pin || draft.queue.length === stretch.size) return drafts;
 

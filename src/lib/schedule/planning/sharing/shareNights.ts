@@ -17,7 +17,7 @@ function manTurn(
 ) {
   if (deviation?.split) {
     return deviation.split.halves.map((opening, half) => {
-      const call = callInTurn(ledger, { ...turn, opening, nextIds: half === 0 ? undefined : turn.nextIds }, watchSize);
+      const call = callInTurn(ledger, { ...turn, opening, spare: half === 0 ? undefined : turn.spare }, watchSize);
       // The second half goes to people who would otherwise have stayed below.
       const why = half === 0 ? call.why : call.why.map((): Reason => 'evenNights');
       return closeTurn(ledger, opening, { ...call, why }, half === 0 ? roster : undefined);
