@@ -3,6 +3,7 @@ import { applyEdit } from '../../../src/lib/schedule/applyEdit';
 import type { Edit } from '../../../src/lib/schedule/edit';
 import { emptyPlan, type VoyageRecord, type WatchSlot } from '../../../src/lib/schedule/plan';
 import { HOUR_MS } from '../../../src/lib/time/spans';
+import { newSetup } from '../../../src/lib/voyage/setup';
 import type { MemberDetails, VoyageSetup } from '../../../src/lib/voyage/voyage';
 
 export const DEPARTURE = Date.parse('2027-06-01T10:00:00Z');
@@ -29,18 +30,11 @@ export function draft(crewCount: number, { days = 4, details = {}, ...setup }: O
   const startAt = setup.startAt ?? DEPARTURE;
   return {
     voyage: {
+      ...newSetup('UTC', startAt),
       id: id('~'),
       name: 'Passage',
-      vessel: null,
       startAt,
       endAt: startAt + Math.round(days * 24 * HOUR_MS),
-      timeZone: 'UTC',
-      system: 'rotation',
-      watchHours: 3,
-      watchSize: 1,
-      bosunMode: false,
-      skipperMode: false,
-      shareNights: false,
       status: 'draft',
       startedAt: null,
       endedAt: null,
