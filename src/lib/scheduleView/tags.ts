@@ -2,7 +2,10 @@ const lettersOf = (text: string): string[] => text.match(/[\p{L}\p{N}]\p{M}*/gu)
 
 /** From the most telling to the least: "Anna Berg" gives AB, An, Aa, Ae and so on. */
 function tagsFor(label: string): string[] {
-  const words = label.split(' ').map(lettersOf);
+  const words = label
+    .split(' ')
+    .map(lettersOf)
+    .filter((word) => word.length > 0);
   const [initial, ...rest] = words.flat();
   if (!initial) return [];
   const number = /\s(\d{2})$/.exec(label)?.[1];

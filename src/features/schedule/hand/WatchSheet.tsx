@@ -3,14 +3,16 @@ import { useMemo } from 'react';
 import { useNow } from '../../../hooks/useNow';
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
 import { namesText } from '../../../i18n/listWords';
-import { watchText } from '../../../i18n/scheduleWords';
+import { spanText } from '../../../i18n/timeWords';
 import { t } from '../../../i18n/translate';
-import { galleyText, standingText } from '../../../i18n/turnWords';
+import { dayTitleText, galleyText, standingText } from '../../../i18n/turnWords';
 import { dayAt } from '../../../lib/schedule/lookup';
 import type { VoyageRecord, WatchSlot } from '../../../lib/schedule/plan';
 import { whyMe } from '../../../lib/schedule/whyMe';
 import { galleyDuring } from '../../../lib/scheduleView/timeline';
+import { dateIn } from '../../../lib/time/zone';
 import { labelCrew, membersOf } from '../../../lib/voyage/names';
+import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { Column } from '../../../ui/Layout';
 import { MenuRow } from '../../../ui/MenuRow';
@@ -42,9 +44,14 @@ function WatchSheet({ record, slot, close }: { record: VoyageRecord; slot: Watch
     close();
     return presentSheet(render);
   };
+  const swap = () => goOn((done) => <SwapPicker record={record} slot={slot} onDone={done} />);
 
   return (
-    <Sheet title={watchText(slot, timeZone)}>
+    <Sheet
+      title={spanText(slot, timeZone)}
+      subtitle={dayTitleText(dateIn(timeZone, slot.startAt), dateIn(timeZone, now))}
+      footer={coming && <Button icon="swap-vert" label={t('schedule.hand.swap')} onPress={swap} />}
+    >
       <Section
         title={t(members.some(({ id }) => id === voyage.meMemberId) ? 'schedule.why.mine' : 'schedule.why.title')}
       >
@@ -61,13 +68,6 @@ function WatchSheet({ record, slot, close }: { record: VoyageRecord; slot: Watch
         )}
       </Section>
       <Column gap="none">
-        {coming && (
-          <MenuRow
-            icon="swap-vert"
-            label={t('schedule.hand.swap')}
-            onPress={() => goOn((done) => <SwapPicker record={record} slot={slot} onDone={done} />)}
-          />
-        )}
         {coming &&
           members.map((out) => (
             <MenuRow
