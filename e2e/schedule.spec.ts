@@ -202,7 +202,9 @@ test.describe('on a phone an hour behind the ship', () => {
     await press(page, 'Keep ship’s time');
     await expect(page.getByText('Move the ship’s clock?')).toBeHidden();
     await page.reload();
-    await expect(page.getByTestId('current-watch')).toBeVisible();
+    await openTab(page, 'Schedule');
+    await expect(page.getByTestId('warning-strip')).toBeVisible();
+    await openTab(page, 'Watch');
     await expect(page.getByText('Move the ship’s clock?')).toBeHidden();
   });
 });
