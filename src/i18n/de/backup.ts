@@ -41,7 +41,7 @@ export const backupDe: typeof backupEn = {
     shareFailed: 'Der Code ließ sich nicht teilen. Schreib ihn stattdessen auf.',
     unavailable: 'Das Telefon konnte seinen Rettungscode nicht speichern. Gib Speicher frei und versuch es erneut.',
     enter: 'Rettungscode eingeben',
-    enterHint: 'Der Code deines alten Telefone. Großschreibung und Leerzeichen sind egal.',
+    enterHint: 'Der Code deines alten Telefons. Großschreibung und Leerzeichen sind egal.',
     find: 'Backups suchen',
     malformed: 'Ein Code hat 32 Zeichen: die Ziffern 0 bis 9 und die Buchstaben A bis F.',
     unknown: 'Zu diesem Code gibt es keine Backups. Prüfe jedes Zeichen.',
@@ -49,13 +49,13 @@ export const backupDe: typeof backupEn = {
   restore: {
     title: 'Backup laden',
     hint: 'Törns zurückholen oder Backups löschen, auch vom alten Telefon',
-    own: 'Die Backups dieses Telefone.',
+    own: 'Die Backups dieses Telefons.',
     other:
       'Diese Backups bleiben, wie sie sind. Dieses Telefon bekommt einen eigenen Rettungscode, wenn du das Backup einschaltest.',
     otherWhileOn:
-      'Diese Backups bleiben, wie sie sind. Was du lädst, wird unter dem eigenen Rettungscode dieses Telefone gesichert.',
+      'Diese Backups bleiben, wie sie sind. Was du lädst, wird unter dem eigenen Rettungscode dieses Telefons gesichert.',
     none: 'Hier gibt es keine Backups',
-    noneHint: 'Für die Backups eines anderen Telefone gib dessen Rettungscode ein.',
+    noneHint: 'Für die Backups eines anderen Telefons gib dessen Rettungscode ein.',
     unnamed: 'Törn',
     here: 'Auf diesem Telefon',
     action: 'Laden',
