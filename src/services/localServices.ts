@@ -40,5 +40,3 @@ export function createLocalServices(startAt: number) {
     widget: createLocalWidget(),
   } satisfies Services;
 }
-
-export type LocalServices = ReturnType<typeof createLocalServices>;
