@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { SPOT } from '../__tests__/support/anchorage';
 import { displaced } from '../src/lib/geo/position';
+import { expectAccessible } from './support/access';
 import { launchOnVoyage, openTab, pendingAlerts, press, test } from './support/app';
 
 test.use({
@@ -41,11 +41,6 @@ async function armAt30(page) {
   await expect(page.getByTestId('anchor-radius')).toHaveText('30 m');
   await press(page, 'Start anchor watch');
   await expect(page.getByText('Holding', { exact: true })).toBeVisible();
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test('acceptance 9: two fixes 45 m from a 30 m circle sound the alarm and write a log entry', async ({ page }) => {

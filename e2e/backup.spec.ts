@@ -1,19 +1,14 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { SPOT } from '../__tests__/support/anchorage';
 import { addVoyage, DEPARTURE, openPhone } from '../__tests__/support/voyages';
 import { displaced } from '../src/lib/geo/position';
 import { drainPromises } from '../src/services/clock/localClock';
+import { expectAccessible } from './support/access';
 import { keepLocal, launch, openTab, press, test } from './support/app';
 
 const UPLOADS = '**/backups/*';
 const sheet = (page) => page.getByRole('dialog').last();
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-}
 
 /** Opens Settings on a phone with one voyage and a note in its log. */
 async function openSettings(page) {

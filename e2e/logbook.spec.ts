@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { sail } from '../__tests__/lib/log/sailing';
 import { addVoyage, openPhone } from '../__tests__/support/voyages';
+import { expectAccessible } from './support/access';
 import { launch, launchOnVoyage, openTab, press, test } from './support/app';
 
 const entries = (page) => page.getByTestId('log-entry');
@@ -88,8 +88,7 @@ test('entries by hand: a typed position, a note, and both in the exports', async
   await page.getByLabel('Position', { exact: true }).fill("54°20,2' N 10°11,1' E");
   await press(page, 'Save');
   await expect(entries(page)).toHaveText([/Manual entry.*54°20.200′N 010°11.100′E.*typed/, /=1\+1 <reef>/]);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  await expectAccessible(page);
 
   expect(await exported(page, 'CSV')).toContain(`"'=1+1 <reef>"`);
   const gpx = await page.evaluate(

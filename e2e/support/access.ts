@@ -1,0 +1,14 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+/** What axe rates serious or worse, a line for each. */
+export async function axeFaults(page) {
+  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.slice(0, 160)}`);
+}
+
+export async function expectAccessible(page) {
+  expect(await axeFaults(page)).toEqual([]);
+}
