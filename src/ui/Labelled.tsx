@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
@@ -21,11 +22,9 @@ export function Labelled({ label, hint, error, children }: LabelProps & { childr
             {error}
           </Txt>
         </Row>
-      ) : hint ? (
-        <Txt face="caption" color="quiet">
-          {hint}
-        </Txt>
-      ) : null}
+      ) : (
+        <Caption>{hint}</Caption>
+      )}
     </Column>
   );
 }

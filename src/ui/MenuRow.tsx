@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/metrics';
 import type { ColourName } from '../theme/palettes';
+import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Pill } from './Pill';
@@ -28,11 +29,7 @@ export function MenuRow({ label, hint, icon, lead, badge, color, onPress }: Prop
         <Txt face="strong" color={color}>
           {label}
         </Txt>
-        {hint ? (
-          <Txt face="caption" color="quiet">
-            {hint}
-          </Txt>
-        ) : null}
+        <Caption>{hint}</Caption>
       </Column>
       {badge ? <Pill label={badge} tone="info" /> : null}
       <Icon name="chevron-right" color="quiet" />

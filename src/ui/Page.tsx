@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/translate';
 import { space, TOUCH_DP, widthDp } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { Caption } from './Caption';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
@@ -36,11 +37,7 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
           <Txt face="title" role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Txt>
-          {subtitle ? (
-            <Txt face="caption" color="quiet" numberOfLines={1}>
-              {subtitle}
-            </Txt>
-          ) : null}
+          <Caption numberOfLines={1}>{subtitle}</Caption>
         </Column>
         {actions}
       </Row>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/theme';
+import { Caption } from './Caption';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
 
@@ -16,11 +17,7 @@ export function Section({ title, note, children }: { title: string; note?: strin
             {title}
           </Txt>
         </Row>
-        {note ? (
-          <Txt face="caption" color="quiet">
-            {note}
-          </Txt>
-        ) : null}
+        <Caption>{note}</Caption>
       </Column>
       {children}
     </Column>

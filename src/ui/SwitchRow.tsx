@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { corner, space } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { Caption } from './Caption';
 import { Column, Row } from './Layout';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
@@ -22,11 +23,7 @@ export function SwitchRow({ label, hint, badge, value, onChange }: Props) {
           <Txt face="strong">{label}</Txt>
           {badge ? <Pill label={badge} tone="info" icon="lock" /> : null}
         </Row>
-        {hint ? (
-          <Txt face="caption" color="quiet">
-            {hint}
-          </Txt>
-        ) : null}
+        <Caption>{hint}</Caption>
       </Column>
       <View style={[styles.track, track, value && styles.on]}>
         <View style={[styles.thumb, { backgroundColor: value ? colors.onAccent : colors.quiet }]} />

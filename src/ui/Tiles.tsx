@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { corner, space } from '../theme/metrics';
+import { Caption } from './Caption';
 import { Card } from './Card';
 import { Row } from './Layout';
 import { Txt } from './Txt';
@@ -19,11 +20,7 @@ export function Tiles({ figures }: { figures: Figure[] }) {
           <Txt face="readout" center>
             {value}
           </Txt>
-          {unit ? (
-            <Txt face="caption" color="quiet" center>
-              {unit}
-            </Txt>
-          ) : null}
+          <Caption center>{unit}</Caption>
         </Card>
       ))}
     </Row>

@@ -5,6 +5,7 @@ import { usePhoneZone } from '../../hooks/usePhoneZone';
 import { factsText } from '../../i18n/listWords';
 import { momentText } from '../../i18n/timeWords';
 import { t } from '../../i18n/translate';
+import { Caption } from '../../ui/Caption';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
@@ -31,9 +32,7 @@ export function AlarmHistory() {
               <Icon name={ALARM_ICONS[kind]} color="danger" />
               <Column gap="none" grow>
                 <Txt face="strong">{t(`anchor.alarm.${kind}.title`)}</Txt>
-                <Txt face="caption" color="quiet">
-                  {factsText(momentText(at, zone), distanceM !== null && length(distanceM).text)}
-                </Txt>
+                <Caption>{factsText(momentText(at, zone), distanceM !== null && length(distanceM).text)}</Caption>
               </Column>
             </Row>
           ))}

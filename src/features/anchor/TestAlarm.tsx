@@ -7,8 +7,8 @@ import { t } from '../../i18n/translate';
 import { SECOND_MS } from '../../lib/time/spans';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
 import { Column } from '../../ui/Layout';
-import { Txt } from '../../ui/Txt';
 
 function Countdown({ dueAt, onCancel }: { dueAt: number; onCancel: () => unknown }) {
   const time = briefText(dueAt - useNow(SECOND_MS));
@@ -30,9 +30,7 @@ export function TestAlarm() {
   return (
     <Column gap="sm">
       <Button look="secondary" icon="volume-up" label={t('anchor.test.button')} onPress={test.begin} />
-      <Txt face="caption" color="quiet">
-        {t('anchor.test.hint')}
-      </Txt>
+      <Caption>{t('anchor.test.hint')}</Caption>
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { usePhoneZone } from '../../hooks/usePhoneZone';
 import { lastBackupText, standingProblemText } from '../../i18n/backupWords';
 import { t } from '../../i18n/translate';
+import { Caption } from '../../ui/Caption';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Layout';
 import { Pill } from '../../ui/Pill';
@@ -33,9 +34,7 @@ export function StandingsSheet() {
               <Txt face="strong">{name}</Txt>
               <Pill label={t(`backup.state.${standing.state}`)} {...looks[standing.state]} />
             </Row>
-            <Txt face="caption" color="quiet">
-              {lastBackupText(standing.savedAt, timeZone)}
-            </Txt>
+            <Caption>{lastBackupText(standing.savedAt, timeZone)}</Caption>
             {problem && <Txt>{problem}</Txt>}
           </Card>
         );

@@ -6,6 +6,7 @@ import { backupTimeText } from '../../i18n/backupWords';
 import { t } from '../../i18n/translate';
 import type { StoredBackup } from '../../lib/backup/api';
 import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
@@ -25,9 +26,9 @@ export function StoredBackupCard({ stored, onRestore, onDelete }: Props) {
           <Txt face="strong">{name}</Txt>
           {here && <Pill label={t('backup.restore.here')} icon="check" />}
         </Row>
-        <Txt face="caption" color="quiet">
+        <Caption>
           {time} · {Math.ceil(stored.sizeBytes / 1024)}&nbsp;kB
-        </Txt>
+        </Caption>
       </Column>
       <Row>
         <Button grow look={here ? 'secondary' : 'primary'} label={t('backup.restore.action')} onPress={onRestore} />

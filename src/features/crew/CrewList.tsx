@@ -7,8 +7,8 @@ import { MINUTE_MS } from '../../lib/time/spans';
 import { membersOf, type NamedMember } from '../../lib/voyage/names';
 import { aboard } from '../../lib/voyage/voyage';
 import { Banner } from '../../ui/Banner';
+import { Caption } from '../../ui/Caption';
 import { CardList } from '../../ui/CardList';
-import { Txt } from '../../ui/Txt';
 import { CrewRow } from './CrewRow';
 
 export function CrewList() {
@@ -32,11 +32,7 @@ export function CrewList() {
       ListHeaderComponent={
         voyage.skipperMode && !hasSkipper ? <Banner tone="caution" text={t('crew.noSkipper')} /> : undefined
       }
-      ListFooterComponent={
-        <Txt face="caption" color="quiet">
-          {t('crew.meHint')}
-        </Txt>
-      }
+      ListFooterComponent={<Caption>{t('crew.meHint')}</Caption>}
     />
   );
 }

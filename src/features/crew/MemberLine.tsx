@@ -1,5 +1,6 @@
 import type { NamedMember } from '../../lib/voyage/names';
 import { Avatar } from '../../ui/Avatar';
+import { Caption } from '../../ui/Caption';
 import { Column, Row } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
 
@@ -9,11 +10,7 @@ export function MemberLine({ member, note, large }: { member: NamedMember; note?
       <Avatar member={member} size={large ? 44 : 36} />
       <Column gap="none" grow>
         <Txt face={large ? 'sheetTitle' : 'button'}>{member.label}</Txt>
-        {note ? (
-          <Txt face="caption" color="quiet">
-            {note}
-          </Txt>
-        ) : null}
+        <Caption>{note}</Caption>
       </Column>
     </Row>
   );

@@ -9,6 +9,7 @@ import { formatPosition } from '../../lib/geo/coordinates';
 import type { LogLine } from '../../lib/log/days';
 import { MINUTE_MS } from '../../lib/time/spans';
 import { space } from '../../theme/metrics';
+import { Caption } from '../../ui/Caption';
 import { Column, Row } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
 
@@ -31,11 +32,7 @@ export function EntryFacts({ entry, leg }: LogLine) {
           <Txt face="strong" style={[styles.figures, styles.spaced]}>
             {formatPosition(entry.position)}
           </Txt>
-          {provenance ? (
-            <Txt face="caption" color="quiet">
-              {provenance}
-            </Txt>
-          ) : null}
+          <Caption>{provenance}</Caption>
         </Row>
       ) : (
         <NoPosition at={entry.at} />
@@ -48,9 +45,7 @@ export function EntryFacts({ entry, leg }: LogLine) {
         ))}
       </Row>
       {details.filter(Boolean).map((text) => (
-        <Txt key={text} face="caption" color="quiet">
-          {text}
-        </Txt>
+        <Caption key={text}>{text}</Caption>
       ))}
     </Column>
   );

@@ -9,6 +9,7 @@ import type { LogLine } from '../../lib/log/days';
 import { checkEntryForm, MAX_NOTE_LENGTH, type EntryForm, type EntryProblems } from '../../lib/log/manualForm';
 import { askYesNo, confirmDiscard } from '../../ui/ask';
 import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
 import { Column } from '../../ui/Layout';
 import { MomentField } from '../../ui/MomentField';
 import { Sheet } from '../../ui/Sheet';
@@ -69,11 +70,7 @@ function EntrySheet({ voyageId, line, close }: Props) {
         <Column gap="xs">
           <Txt face="heading">{momentText(line.entry.at, timeZone)}</Txt>
           <EntryFacts {...line} />
-          {automatic && (
-            <Txt face="caption" color="quiet">
-              {t('logbook.form.automatic')}
-            </Txt>
-          )}
+          {automatic && <Caption>{t('logbook.form.automatic')}</Caption>}
         </Column>
       )}
       <TextField

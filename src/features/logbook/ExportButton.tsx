@@ -9,11 +9,11 @@ import type { Log } from '../../lib/log/log';
 import { fileName } from '../../lib/transfer/fileName';
 import type { Voyage } from '../../lib/voyage/voyage';
 import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
 import { presentSheet } from '../../ui/sheets';
-import { Txt } from '../../ui/Txt';
 
 const FORMATS = ['gpx', 'csv'] as const;
 type Format = (typeof FORMATS)[number];
@@ -50,9 +50,7 @@ export function ExportButton() {
         {FORMATS.map((format) => (
           <Column key={format} gap="xs">
             <Button look="secondary" label={t(`logbook.export.${format}`)} onPress={() => share(format).then(close)} />
-            <Txt face="caption" color="quiet" center>
-              {t(`logbook.export.${format}Hint`)}
-            </Txt>
+            <Caption center>{t(`logbook.export.${format}Hint`)}</Caption>
           </Column>
         ))}
       </Sheet>

@@ -5,6 +5,7 @@ import type { TextKey } from '../../i18n/catalogue';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
@@ -44,9 +45,7 @@ export function Paywall({ onUnlocked }: { onUnlocked: () => void }) {
           <Icon name={icon} color="accent" />
           <Column gap="none" grow>
             <Txt face="strong">{t(`settings.pro.${perk}`)}</Txt>
-            <Txt face="caption" color="quiet">
-              {t(`settings.pro.${perk}Hint`)}
-            </Txt>
+            <Caption>{t(`settings.pro.${perk}Hint`)}</Caption>
           </Column>
         </Row>
       ))}

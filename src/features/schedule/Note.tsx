@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Caption } from '../../ui/Caption';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
-import { Txt } from '../../ui/Txt';
 
 /** A quiet line with a small icon. */
 export function Note({ icon, text }: { icon: IconName; text: string }) {
@@ -11,9 +11,7 @@ export function Note({ icon, text }: { icon: IconName; text: string }) {
       <View style={styles.icon}>
         <Icon name={icon} color="quiet" size={14} />
       </View>
-      <Txt face="caption" color="quiet">
-        {text}
-      </Txt>
+      <Caption>{text}</Caption>
     </Row>
   );
 }

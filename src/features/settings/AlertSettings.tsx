@@ -4,10 +4,10 @@ import { t } from '../../i18n/translate';
 import { LEAD_MINUTES } from '../../lib/settings/settings';
 import { TEST_DELAY_S } from '../../store/alertStore';
 import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
 import { Card } from '../../ui/Card';
 import { Choices } from '../../ui/Choices';
 import { Section } from '../../ui/Section';
-import { Txt } from '../../ui/Txt';
 import { AlertBanner } from '../status/AlertBanner';
 
 export function AlertSettings() {
@@ -30,9 +30,7 @@ export function AlertSettings() {
           onChange={(leadMin) => settings.patch({ leadMin })}
         />
         <Button label={t('settings.test')} icon="notifications-active" look="secondary" onPress={test} />
-        <Txt face="caption" color="quiet">
-          {t('settings.mutedHint')}
-        </Txt>
+        <Caption>{t('settings.mutedHint')}</Caption>
       </Card>
     </Section>
   );

@@ -13,6 +13,7 @@ import type { ForecastHour } from '../../lib/weather/forecast';
 import { isStormy } from '../../lib/weather/outlook';
 import { corner, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { Caption } from '../../ui/Caption';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
@@ -34,9 +35,7 @@ function DayHeading({ date, unit }: { date: string; unit: string }) {
       <Txt face="strong" role="heading" aria-level={3}>
         {dateText(date)}
       </Txt>
-      <Txt face="caption" color="quiet" aria-hidden>
-        {factsText(`${t('weather.wind')} / ${t('weather.gusts')} (${unit})`, 'hPa')}
-      </Txt>
+      <Caption aria-hidden>{factsText(`${t('weather.wind')} / ${t('weather.gusts')} (${unit})`, 'hPa')}</Caption>
     </Row>
   );
 }
@@ -74,9 +73,7 @@ export const HourRow = memo(function HourRow({ hour, first }: { hour: ForecastHo
         </Row>
         {stormy && <Icon name="storm" color="danger" size={18} />}
         <Txt face="strong" color={stormy ? 'danger' : 'text'}>{`${speed(windKn)} / ${speed(gustKn)}`}</Txt>
-        <Txt face="caption" color="quiet" style={styles.pressure}>
-          {pressure ?? UNKNOWN}
-        </Txt>
+        <Caption style={styles.pressure}>{pressure ?? UNKNOWN}</Caption>
       </Row>
     </View>
   );

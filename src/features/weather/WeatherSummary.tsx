@@ -6,6 +6,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { factsText } from '../../i18n/listWords';
 import { t } from '../../i18n/translate';
 import { originText, outlookText, windText } from '../../i18n/weatherWords';
+import { Caption } from '../../ui/Caption';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Layout';
@@ -35,11 +36,7 @@ export function WeatherSummary() {
         <Column gap="xs" grow>
           <Txt face="strong">{current ? windText(current, unit) : without}</Txt>
           {warning && <Txt color="danger">{outlookText(outlook, unit, now, timeZone)}</Txt>}
-          {facts ? (
-            <Txt face="caption" color="quiet">
-              {factsText(facts, forecast && 'Open-Meteo.com')}
-            </Txt>
-          ) : null}
+          {facts ? <Caption>{factsText(facts, forecast && 'Open-Meteo.com')}</Caption> : null}
         </Column>
         <Icon name="chevron-right" color="quiet" />
       </Row>

@@ -14,6 +14,7 @@ import { labelCrew } from '../../../lib/voyage/names';
 import { space } from '../../../theme/metrics';
 import { Avatar } from '../../../ui/Avatar';
 import { Bar } from '../../../ui/Bar';
+import { Caption } from '../../../ui/Caption';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/Layout';
 import { Pill } from '../../../ui/Pill';
@@ -50,12 +51,12 @@ export function FairnessCard({ record, row, most, advice }: Props) {
             {member.id === record.voyage.meMemberId && <Pill label={t('watch.you')} tone="info" icon="star" />}
             {member.leftAt !== null && <Pill label={t('schedule.fairness.left')} />}
           </Row>
-          <Txt face="caption" color="quiet">
+          <Caption>
             {factsText(
               t('schedule.fairness.stood', { hours: hoursText(stoodMs) }),
               plannedMs > 0 && t('schedule.fairness.planned', { hours: hoursText(plannedMs) }),
             )}
-          </Txt>
+          </Caption>
         </Column>
         <Txt face="heading">{hoursText(stoodMs + plannedMs)}</Txt>
       </Row>
@@ -68,9 +69,7 @@ export function FairnessCard({ record, row, most, advice }: Props) {
       <Row wrap>
         {shown.map(({ key, text, share }) => (
           <Column key={key} gap="none" style={styles.figure}>
-            <Txt face="caption" color="quiet">
-              {t(`schedule.fairness.${key}`)}
-            </Txt>
+            <Caption>{t(`schedule.fairness.${key}`)}</Caption>
             <Txt face="strong">{text}</Txt>
             <Bar parts={[{ share, color: 'quiet' }]} />
           </Column>

@@ -14,6 +14,7 @@ import { membersOf } from '../../../lib/voyage/names';
 import { corner, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import { Avatar } from '../../../ui/Avatar';
+import { Caption } from '../../../ui/Caption';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Layout';
 import { Pill } from '../../../ui/Pill';
@@ -52,9 +53,9 @@ export const WatchRow = memo(function WatchRow({ record, slot, timeZone, current
       <Column gap="none" style={styles.when}>
         <Txt face="strong">{spanText(slot, timeZone)}</Txt>
         <Row gap="xs">
-          <Txt face="caption" color="quiet">
+          <Caption>
             {factsText(dateText(dateIn(timeZone, slot.startAt), 'shortWeekday'), hoursText(lengthMs(slot)))}
-          </Txt>
+          </Caption>
           {night && (
             <View role="img" aria-label={t('schedule.list.night')}>
               <Icon name="bedtime" color="quiet" size={14} />
@@ -62,9 +63,7 @@ export const WatchRow = memo(function WatchRow({ record, slot, timeZone, current
           )}
         </Row>
         {clocksDiffer(timeZone, voyage.timeZone, slot.startAt) && (
-          <Txt face="caption" color="quiet">
-            {t('schedule.list.shipTime', { time: clockText(slot.startAt, voyage.timeZone) })}
-          </Txt>
+          <Caption>{t('schedule.list.shipTime', { time: clockText(slot.startAt, voyage.timeZone) })}</Caption>
         )}
       </Column>
       <Column gap="xs" style={styles.who}>
