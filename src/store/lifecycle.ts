@@ -4,6 +4,7 @@ import { chooseLanguage } from '../i18n/translate';
 import type { Work } from '../lib/async/work';
 import { SECOND_MS } from '../lib/time/spans';
 import type { Services } from '../services/services';
+import { createListeners } from './listeners';
 
 /**
  * - `load`: once in each process, with or without a screen, before anything else.
@@ -18,24 +19,21 @@ const LONGEST_SLICE_MS = 24;
 /** Tells the stores when to act. Handlers run one after another, so start slow things (GPS, network) with `spawn`. */
 export function createLifecycle({ clock, crashes, device }: Pick<Services, 'clock' | 'crashes' | 'device'>) {
   const state = createStore(() => ({ inFront: false, loaded: false, timeZone: device.timeZone() }));
-  const handlers: Record<Moment, (() => unknown)[]> = { load: [], open: [], close: [], upkeep: [] };
+  const moment = () => createListeners(crashes);
+  const moments = { load: moment(), open: moment(), close: moment(), upkeep: moment() };
   let loading: Promise<void> | undefined;
   let cancelTick: (() => void) | undefined;
   chooseLanguage(device.languages());
 
   const spawn = (work: Promise<unknown>): void => void work.catch(crashes.report);
 
-  async function emit(moment: Moment) {
-    for (const handler of handlers[moment]) await (async () => handler())().catch(crashes.report);
-  }
-
-  const ready = () => (loading ??= emit('load').then(() => state.setState({ loaded: true })));
+  const ready = () => (loading ??= moments.load.tell().then(() => state.setState({ loaded: true })));
 
   async function upkeep() {
     await ready();
     const timeZone = device.timeZone();
     if (timeZone !== state.getState().timeZone) state.setState({ timeZone });
-    await emit('upkeep');
+    await moments.upkeep.tell();
   }
 
   function keepTicking() {
@@ -56,7 +54,7 @@ export function createLifecycle({ clock, crashes, device }: Pick<Services, 'cloc
 
   return {
     state,
-    on: (moment: Moment, handler: () => unknown): void => void handlers[moment].push(handler),
+    on: (when: Moment, handler: () => unknown) => moments[when].add(handler),
     /** Runs `load` if it has not run. Never await it inside a `load` handler. */
     ready,
     upkeep,
@@ -66,14 +64,14 @@ export function createLifecycle({ clock, crashes, device }: Pick<Services, 'cloc
       state.setState({ inFront: true });
       keepTicking();
       await ready();
-      await emit('open');
+      await moments.open.tell();
       await upkeep();
     },
     async close() {
       state.setState({ inFront: false });
       cancelTick?.();
       await ready();
-      await emit('close');
+      await moments.close.tell();
     },
     /** Runs a long computation in slices, so that it never freezes the screen. */
     async pace<Result>(work: Work<Result>, onPause?: () => void): Promise<Result> {

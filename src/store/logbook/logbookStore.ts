@@ -6,6 +6,7 @@ import { blankEntry, type ForecastWind, type LogEntry } from '../../lib/log/entr
 import type { Log } from '../../lib/log/log';
 import { mergeEntries, mergeTracks } from '../../lib/log/merge';
 import type { Core } from '../core';
+import { createListeners } from '../listeners';
 import type { TrackingStore } from '../tracking/trackingStore';
 import { createAutoLog } from './autoLog';
 import { byDay } from './byDay';
@@ -16,21 +17,21 @@ import { createManualEntries } from './manualEntries';
 
 type Deps = Core & {
   tracking: TrackingStore;
-  weather: { windAt?(at: number, position: Position): ForecastWind | null };
+  weather: { windAt(at: number, position: Position): ForecastWind | null };
 };
 
 /** The log lives in storage and is read when it is shown. The state only counts its changes. */
 export function createLogbookStore(deps: Deps) {
-  const { services, lifecycle, weather } = deps;
+  const { services, weather } = deps;
   const state = createStore(() => ({ revision: 0 }));
-  const listeners: ((voyageId: string) => unknown)[] = [];
+  const listeners = createListeners<[voyageId: string]>(services.crashes);
   const shelf = createLogShelf(deps.vault, (voyageId) => {
     state.setState(({ revision }) => ({ revision: revision + 1 }));
-    for (const listener of listeners) lifecycle.spawn((async () => listener(voyageId))());
+    void listeners.tell(voyageId);
   });
 
   function withWind(entry: LogEntry): LogEntry {
-    const wind = entry.position && !entry.wind ? weather.windAt?.(entry.at, entry.position) : null;
+    const wind = entry.position && !entry.wind ? weather.windAt(entry.at, entry.position) : null;
     return wind ? { ...entry, wind: { windKn: wind.windKn, dirDeg: wind.dirDeg } } : entry;
   }
 
@@ -43,7 +44,7 @@ export function createLogbookStore(deps: Deps) {
     ...createManualEntries({ ...deps, shelf, withWind }),
 
     /** Called after each stored change to a voyage's entries or track. */
-    onChange: (listener: (voyageId: string) => unknown): void => void listeners.push(listener),
+    onChange: listeners.add,
 
     /** The same moment twice writes one entry. False if the write has to be retried. */
     addAnchorAlarm(voyageId: string, at: number, fix: Fix): Promise<boolean> {

@@ -9,6 +9,7 @@ import { summarise } from '../../lib/voyage/summary';
 import type { CrewMember, VoyageSetup } from '../../lib/voyage/voyage';
 import type { Services } from '../../services/services';
 import type { Lifecycle } from '../lifecycle';
+import { createListeners } from '../listeners';
 import type { Vault } from '../storage/vault';
 import { createVoyageIndex } from './voyageIndex';
 import { createVoyageShelf, type ShelfReading } from './voyageShelf';
@@ -20,16 +21,13 @@ type VoyageState = {
   planning: boolean;
 };
 
-/** `after` is undefined once the voyage is deleted. The action that caused the change waits for its listeners. */
-type ChangeListener = (id: string, after: VoyageRecord | undefined) => unknown;
-
 export function createVoyageStore(deps: { services: Services; vault: Vault; lifecycle: Lifecycle }) {
   const { services, vault, lifecycle } = deps;
   const { clock, crashes, device } = services;
   const shelf = createVoyageShelf(vault, clock);
   const index = createVoyageIndex(vault, shelf);
   const state = createStore<VoyageState>(() => ({ records: {}, planning: false }));
-  const listeners: ChangeListener[] = [];
+  const listeners = createListeners<[id: string]>(crashes);
   const inTurn = createSerial();
 
   const held = (id: string | null) => (id === null ? undefined : state.getState().records[id]);
@@ -47,7 +45,7 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
       changed = record !== recordAfter || activeId !== activeIdAfter;
       return value;
     });
-    if (changed) for (const listener of listeners) await (async () => listener(id, held(id)))().catch(crashes.report);
+    if (changed) await listeners.tell(id);
     return result;
   }
 
@@ -99,7 +97,9 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
   return {
     state,
     list: index.state,
-    onChange: (listener: ChangeListener): void => void listeners.push(listener),
+    /** `after` is undefined once the voyage is deleted. The action that caused the change waits for its listeners. */
+    onChange: (listener: (id: string, after: VoyageRecord | undefined) => unknown) =>
+      listeners.add((id) => listener(id, held(id))),
 
     /** Null if there is none. Undefined if storage cannot tell yet: then leave alerts and tracking as they are. */
     active(): VoyageRecord | null | undefined {
