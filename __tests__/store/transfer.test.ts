@@ -210,3 +210,23 @@ test('a damaged file is refused with a cause and changes nothing, or else it is 
   });
   await fc.assert(property, runs(200));
 });
+
+test('a voyage whose file would be too large to import is neither shared nor backed up', async () => {
+  const phone = await openPhone();
+  const id = await addVoyage(phone);
+  // The limit is in bytes, and each of these letters takes three.
+  const note = '帆'.repeat(50_000);
+  const entries = Array.from({ length: Math.ceil(MAX_FILE_BYTES / (3 * note.length)) }, (_, day) => ({
+    ...blankEntry('manual', hour(-24 * day)),
+    note,
+  }));
+  await phone.app.logbook.mergeIn(id, { entries: entries.slice(1), track: [] });
+  expect(await phone.app.transfer.share(id)).toBe('whole');
+  phone.services.files.offer(phone.services.files.shared.pop().text);
+  expect((await phone.app.transfer.pick()).ok).toBe(true);
+
+  await phone.app.logbook.mergeIn(id, { entries: entries.slice(0, 1), track: [] });
+  expect(await phone.app.transfer.share(id)).toBe('tooLarge');
+  expect(phone.services.files.shared).toEqual([]);
+  await expect(phone.app.transfer.textOf(id)).rejects.toThrow('tooLarge');
+});
