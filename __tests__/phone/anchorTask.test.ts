@@ -97,13 +97,13 @@ test('a killed app sounds two minutes after its last fix, and errors do not put 
   expect(sirens()[0].trigger.delivery).toBe('alarmClock');
 });
 
-test('a siren that a phone call has stopped starts again, and dismissing ends it', async () => {
+test('a siren that a phone call has stopped starts again at full volume, and dismissing ends it', async () => {
   Object.assign(hardware, { batteryLevel: 0.15, batteryState: 1 });
   const app = await wakeWith(10, 5);
   expect(heard()).toEqual([[5, 'Battery low']]);
-  hardware.player.pause();
+  Object.assign(hardware.player, { playing: false, volume: 0.5 });
   await sendFixes(fixEast(10, second(6)));
-  expect(hardware.player.playing).toBe(true);
+  expect(hardware.player).toMatchObject({ playing: true, volume: 1 });
   await app.anchor.dismiss('battery');
   expect(hardware.player.playing).toBe(false);
   expect(centre.dismissed).toContain('anchor-battery');

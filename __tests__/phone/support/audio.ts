@@ -6,9 +6,10 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () =>
     (mockHardware.player = {
       playing: false,
-      // A locked phone refuses without an error.
+      // A locked phone refuses without an error: iOS unless the mode mixes, Android if it asks for audio focus.
       play() {
-        this.playing = mockHardware.mode?.shouldPlayInBackground && mockHardware.mode.interruptionMode !== 'doNotMix';
+        const mixing = ['mixWithOthers', ...(require('react-native').Platform.OS === 'ios' ? ['duckOthers'] : [])];
+        this.playing = mockHardware.mode?.shouldPlayInBackground && mixing.includes(mockHardware.mode.interruptionMode);
       },
       pause() {
         this.playing = false;

@@ -1,11 +1,15 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import * as Haptics from 'expo-haptics';
-import { Vibration } from 'react-native';
+import { Platform, Vibration } from 'react-native';
 
 import { SOUND_FILES } from './soundFiles';
 import type { Siren } from './types';
 
 const VIBRATION_MS = [0, 900, 400];
+
+// iOS lets a locked phone start audio only in a mode that mixes with other apps. On Android every other mode asks for
+// audio focus: a refusal then means silence, and the alarm's own notification would halve the siren.
+const interruptionMode = Platform.OS === 'android' ? 'mixWithOthers' : 'duckOthers';
 
 export function createSiren(): Siren {
   let player: AudioPlayer | undefined;
@@ -13,11 +17,17 @@ export function createSiren(): Siren {
   let wanted = false;
 
   async function prepare() {
-    player ??= Object.assign(createAudioPlayer(SOUND_FILES.siren), { loop: true, volume: 1 });
+    player ??= Object.assign(createAudioPlayer(SOUND_FILES.siren), { loop: true });
     if (modeSet) return;
-    // iOS lets a locked phone start audio only in a mode that mixes with other apps.
-    await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'duckOthers' });
+    await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode });
     modeSet = true;
+  }
+
+  function sound() {
+    if (!wanted || !player) return;
+    // On iOS each interruption halves the volume, and only some of them put it back.
+    player.volume = 1;
+    if (!player.playing) player.play();
   }
 
   return {
@@ -30,7 +40,7 @@ export function createSiren(): Siren {
       }
       wanted = true;
       // A siren in the wrong mode is better than none.
-      await prepare().finally(() => wanted && !player?.playing && player?.play());
+      await prepare().finally(sound);
     },
     async stop() {
       if (!wanted) return;
