@@ -6,6 +6,7 @@ import { join, resolve } from 'node:path';
 
 import { checkAndroid } from './androidChecks';
 import { checkIos } from './iosChecks';
+import { checkModules } from './moduleChecks';
 import { checkWidget } from './widgetChecks';
 
 const SOURCES = ['app.config.ts', 'package.json', 'index.ts', 'assets', 'modules', 'plugins', 'targets'];
@@ -25,7 +26,8 @@ async function prebuildAndCheck(folder: string) {
   await checkAndroid(folder);
   checkIos(folder);
   await checkWidget(folder);
-  console.log('Prebuild: the manifest, Info.plist and widget are as they should be.');
+  checkModules(folder);
+  console.log('Prebuild: the manifest, Info.plist, widget and modules are as they should be.');
 }
 
 const folder = mkdtempSync(join(tmpdir(), 'crew-watch-prebuild-'));

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -11,12 +10,6 @@ const ANDROID_SOURCES = 'modules/watch-widget/android/src/main';
 
 const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
 const unquoted = (setting: unknown) => String(setting).replaceAll('"', '');
-
-function checkAutolinking(project: string, platform: string, moduleClass: string) {
-  const args = ['expo-modules-autolinking', 'resolve', '--platform', platform, '--json'];
-  const linked = execFileSync('npx', args, { cwd: project, encoding: 'utf8' });
-  assert.ok(linked.includes(`"${moduleClass}"`), `Autolinking for ${platform} does not find ${moduleClass}`);
-}
 
 async function checkReceiver(project: string) {
   const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
@@ -67,6 +60,4 @@ function checkExtension(project: string) {
 export async function checkWidget(project: string): Promise<void> {
   await checkReceiver(project);
   checkExtension(project);
-  checkAutolinking(project, 'android', 'app.crewwatch.widget.WatchWidgetModule');
-  checkAutolinking(project, 'apple', 'WatchWidgetModule');
 }
