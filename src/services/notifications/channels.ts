@@ -18,14 +18,13 @@ export async function openChannel(sound: Sound) {
     name: t(`anchor.channels.${sound}`),
     importance: Notifications.AndroidImportance.MAX,
     sound: file,
-    // The alarm stream has its own volume, and plays while the ringer is off.
+    // The alarm stream has its own volume, and passes a silenced ringer and Do Not Disturb. See modules/alarm-category.
     audioAttributes: {
       usage: Notifications.AndroidAudioUsage.ALARM,
       contentType: Notifications.AndroidAudioContentType.SONIFICATION,
     },
     enableVibrate: true,
     vibrationPattern: vibration,
-    bypassDnd: true,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
   });
 }
