@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { readFixes } from '../../scripts/replay/readFixes';
 import { runScenario } from '../../scripts/replay/runScenario';
 
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
@@ -52,4 +53,35 @@ test('events, restarts and fixes play out in time order', async () => {
   expect(result.error).toEqual(expect.any(String));
   expect(result.alerts[0]).toEqual({ at: '2027-06-01T21:50:00Z' });
   expect(result.log.map(({ lat }) => lat)).toEqual([null, 54.5, null, null]);
+});
+
+test('a scenario may spell its fields, names and times as people do', async () => {
+  const typed = { start_at: '2027-06-01 12:00:00+0200', EndAt: '2027-06-03 10:00+00', watch_hours: 3 };
+  const events = (name) => [{ at: '2027-06-01T11:00:00Z', do: 'leave', name }];
+  const until = '2027-06-01T12:00:00Z';
+  expect(await runScenario({ voyage: typed, crew, events: events(' D '), until }, folder)).toEqual(
+    await runScenario({ voyage, crew, events: events('D'), until }, folder),
+  );
+});
+
+describe('a track', () => {
+  function read(text) {
+    writeFileSync(join(folder, 'saved.csv'), text);
+    return readFixes(join(folder, 'saved.csv'));
+  }
+
+  test.each([
+    'time,lat,lon,accuracy_m\r\n\n2027-06-01 10:00:00+00:00,54.5,−10.25,"1,200"\n',
+    'sep=;\nNight at anchor\nLongitude;Latitude;Time (UTC);Accuracy (m)\n-10,25;54,5;2027-06-01T12:00+0200;1.200\n;;;',
+    'time\tlat\tlon\tspeed\taccuracy\n2027-06-01T10:00:00Z\t54.5\t-10.25\t3\t1\u00a0200 m',
+  ])('saved as %j is read', (text) => {
+    expect(read(text)).toEqual([{ at: Date.UTC(2027, 5, 1, 10), lat: 54.5, lon: -10.25, accuracyM: 1200 }]);
+  });
+
+  test.each([
+    ['', 'with the header time,lat,lon,accuracy_m'],
+    ['time,lat,lon,accuracy_ft\n2027-06-01T10:00:00Z,54.5,10,30', 'with the header'],
+    ['time,lat,lon\n\n2027-06-01T10:00:00Z,N/A,10', 'line 3: lat is "N/A"'],
+    ['time,lat,lon\n01/06/2027 10:00,54.5,10', 'line 2: time is "01/06/2027 10:00"'],
+  ])('saved as %j is refused with the cause', (text, cause) => expect(() => read(text)).toThrow(cause));
 });
