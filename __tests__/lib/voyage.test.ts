@@ -13,6 +13,7 @@ test.each([
   'Anna\r\nBen Olsen\r\n\r\nSøren\r\n',
   '\ufeff1. Anna\n2) Ben\u00a0 Olsen\n3. \u200eSøren',
   '• Anna\n- Ben Olsen;\tSøren,',
+  '"Anna","Ben Olsen"\n◦ Søren',
 ])('the list %j holds three names', (text) => {
   expect(splitNames(text)).toEqual(['Anna', 'Ben Olsen', 'Søren']);
 });

@@ -34,6 +34,9 @@ test.each([
   '54-20.2N 010-11.1E',
   "54°20'.2N 10°11'.1E",
   '5420.2N 01011.1E',
+  '\u202a54.3367, 10.185\u202c',
+  'Latitude: 54.3367\nLongitude: 10.185',
+  "Lat 54*20.2'N, Long 010*11.1'E",
   '5420.200,N,01011.100,E',
   ' 54\u00a020.2 N\n10 11.1 E ',
 ])('%s is read as Kiel', (text) => {
@@ -55,6 +58,7 @@ test.each([
   ['54 20.2 10 11.1', 'ambiguous'],
   ['54 20.2', 'ambiguous'],
   ['54,3', 'ambiguous'],
+  ['Lon 10.185 Lat 54.3367', 'unreadable'],
   ['54,3,10,1', 'ambiguous'],
   ['-54 20N 10 11E', 'ambiguous'],
   ['54 20N 10 11N', 'ambiguous'],

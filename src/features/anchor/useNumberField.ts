@@ -2,24 +2,24 @@ import { useState } from 'react';
 
 import { usePreference } from '../../hooks/usePreference';
 import { t } from '../../i18n/translate';
+import { readNumber } from '../../lib/anchor/typedNumber';
 import { METRES_PER_FOOT } from '../../lib/settings/settings';
 
-/** A number from 0 to `most`, typed with a point or a comma. `scale` is the size of the typed unit. */
+/** A number from 0 to `most`. `scale` is the size of the typed unit. */
 export function useNumberField(initial: number | null, most: number, scale = 1) {
   const write = (number: number) => String(Math.round(number / scale));
   const [text, setText] = useState(initial === null ? '' : write(initial));
-  const typed = text.trim().replace(',', '.');
   const limit = Math.floor(most / scale);
-  const valid = /^(\d+\.?\d*|\.\d+)$/.test(typed) && Number(typed) <= limit;
+  const typed = readNumber(text, limit);
   return {
-    number: valid ? Number(typed) * scale : null,
+    number: typed === null ? null : typed * scale,
     set: (number: number) => setText(write(number)),
     input: {
       value: text,
       onChangeText: setText,
       inputMode: 'decimal',
       selectTextOnFocus: true,
-      error: valid || typed === '' ? undefined : t('anchor.range', { most: limit }),
+      error: typed !== null || text.trim() === '' ? undefined : t('anchor.range', { most: limit }),
     } as const,
   };
 }

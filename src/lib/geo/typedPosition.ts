@@ -13,15 +13,18 @@ function tidied(text: string): string {
   return (
     text
       .toUpperCase()
-      .replace(/[º˚]/g, '°')
+      // Chat apps wrap numbers in invisible marks.
+      .replace(/\p{Cf}/gu, '')
+      .replace(/\s+/g, ' ')
+      .replace(/^ ?LAT[A-Z]*[:=.]? ?(.+?)[,;]? ?L(?:ON|NG)[A-Z]*[:=.]? ?/, '$1; ')
+      .replace(/[º˚*]/g, '°')
       .replace(/[′’‘´`″”“"]/g, "'")
       .replace(/[−–]/g, '-')
       // Ost.
       .replace(/O/g, 'E')
       // Almanacs put the minute mark before the decimals: 20'.2
       .replace(/'([.,]\d+)/g, "$1'")
-      .replace(/\s+/g, ' ')
-      .replace(/^[ (]+|[ ).]+$/g, '')
+      .replace(/^[ ([]+|[ )\].]+$/g, '')
   );
 }
 
