@@ -4,14 +4,14 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const LINKED = {
-  android: ['app.crewwatch.widget.WatchWidgetModule', 'alarm-category'],
+  android: ['app.crewwatch.widget.WatchWidgetModule', 'alarm-notices'],
   apple: ['WatchWidgetModule'],
 };
 
 const NOTIFICATIONS = 'node_modules/expo-notifications/android/src/main';
 const SERVICE = 'java/expo/modules/notifications/service';
 
-/** What modules/alarm-category relies on. Nothing compiles it here, so an upgrade that changes these must be noticed. */
+/** What modules/alarm-notices relies on. Nothing compiles it here, so an upgrade that changes these must be noticed. */
 const EXTENDED: Record<string, string[]> = {
   'AndroidManifest.xml': ['android:priority="-1"', 'expo.modules.notifications.NOTIFICATION_EVENT'],
   [`${SERVICE}/NotificationsService.kt`]: [
@@ -20,7 +20,7 @@ const EXTENDED: Record<string, string[]> = {
     'queryBroadcastReceivers(searchIntent, 0).firstOrNull()',
   ],
   [`${SERVICE}/delegates/ExpoPresentationDelegate.kt`]: [
-    'open class ExpoPresentationDelegate(',
+    'open class ExpoPresentationDelegate(\n  protected val context: Context,',
     'open suspend fun createNotification(notification: Notification, notificationBehavior: NotificationBehaviorRecord?)',
   ],
 };

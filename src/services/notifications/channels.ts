@@ -18,7 +18,7 @@ export async function openChannel(sound: Sound) {
     name: t(`anchor.channels.${sound}`),
     importance: Notifications.AndroidImportance.MAX,
     sound: file,
-    // The alarm stream has its own volume, and passes a silenced ringer and Do Not Disturb. See modules/alarm-category.
+    // The alarm stream has its own volume, and passes a silenced ringer and Do Not Disturb. See modules/alarm-notices.
     audioAttributes: {
       usage: Notifications.AndroidAudioUsage.ALARM,
       contentType: Notifications.AndroidAudioContentType.SONIFICATION,
