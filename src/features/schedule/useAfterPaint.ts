@@ -9,7 +9,7 @@ const PAINT_MS = 30;
 function* whileWanted<Result>(work: Work<Result>, isWanted: () => boolean): Work<Result | undefined> {
   let step = work.next();
   while (!step.done) {
-    yield step.value;
+    yield;
     if (!isWanted()) return undefined;
     step = work.next();
   }

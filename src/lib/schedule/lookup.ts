@@ -1,18 +1,12 @@
+import { countUpTo } from '../time/search';
 import type { DutyDay, WatchSlot } from './plan';
 
 export type Span = { startAt: number; endAt: number };
 
+const startOf = (span: Span) => span.startAt;
+
 /** How many spans have begun by `at`, which is also the index of the first that has not. */
-export function countBegun(spans: readonly Span[], at: number): number {
-  let low = 0;
-  let high = spans.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (spans[middle]!.startAt <= at) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+export const countBegun = (spans: readonly Span[], at: number): number => countUpTo(spans, at, startOf);
 
 /** The index of the watch or day in progress at `at`, or -1. */
 export function slotIndexAt(spans: readonly Span[], at: number): number {

@@ -28,7 +28,7 @@ export function* keepRolling(record: VoyageRecord, now: number): Work<VoyageReco
   let rolled = record;
   while (isDue(rolled, now)) {
     rolled = yield* extend(rolled, now);
-    yield 1;
+    yield;
   }
   return rolled;
 }

@@ -11,7 +11,7 @@ import { planWarnings, type PlanWarning } from '../schedule/warnings';
 import type { IsoDate } from '../time/zone';
 
 export function* findWarnings(record: VoyageRecord, now: number): Work<PlanWarning[]> {
-  yield 0;
+  yield;
   return planWarnings(record, now);
 }
 
@@ -23,7 +23,7 @@ function adviceFor(record: VoyageRecord, now: number): RestAdvice[] {
 
 export function* weighUp(record: VoyageRecord, now: number): Work<Fairness & { advice: RestAdvice[] }> {
   const table = fairnessTable(record, now);
-  yield 0.5;
+  yield;
   return { ...table, advice: adviceFor(record, now) };
 }
 
@@ -37,9 +37,9 @@ export function* previewHandEdit(record: VoyageRecord, edit: Edit, now: number):
   const outcome = yield* applyEdit(record, edit, now);
   if (!outcome.ok) return outcome;
   const after = outcome.record;
-  yield 0.3;
+  yield;
   const { members, doubles } = effectOf(record, after, now);
-  yield 0.6;
+  yield;
   const tired = new Set(adviceFor(record, now).map(({ memberId }) => memberId));
   const traded = edit.kind === 'tradeGalley' ? after.plan.days.filter(({ date }) => edit.dates.includes(date)) : [];
   return {
@@ -65,7 +65,7 @@ export function* previewSharedNights(record: VoyageRecord, now: number): Work<Ni
   const outcome = yield* applyEdit(record, SHARE_NIGHTS, now);
   if (!outcome.ok) return outcome;
   const before = fairnessTable(record, now);
-  yield 1;
+  yield;
   const after = fairnessTable(outcome.record, now);
   const nightMs = ({ rows }: Fairness, id: string) => rows.find(({ memberId }) => memberId === id)?.nightMs ?? 0;
   return {

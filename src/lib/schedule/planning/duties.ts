@@ -68,7 +68,7 @@ export function* planDuties(record: VoyageRecord, settledAt: number): Work<{ day
     bosun.serve(bosunMemberId, shipDay.startAt);
     days.push({ ...shipDay, galleyMemberId, bosunMemberId, isManualEdit: !!pin, ...shared });
     if (pin) traded.delete(shipDay.date);
-    if (days.length % PAUSE_EVERY === 0) yield 1;
+    if (days.length % PAUSE_EVERY === 0) yield;
   }
   const causeOf = ({ date }: DutyDay) => (open.some((day) => day.date === date) ? 'unavailable' : 'layout');
   return { days, lost: [...traded.values()].map((day) => lose(day, causeOf(day))) };

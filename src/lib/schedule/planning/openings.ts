@@ -65,7 +65,7 @@ export function* layOut(record: VoyageRecord, previous: WatchSlot | undefined, u
     const handIds = free.length > 0 ? free : listed;
     const opening: Opening = { startAt, endAt, nightMs: nightMsOf(voyage.timeZone, span), handIds };
     if (secondDog) opening.dog = 2;
-    if (openings.push(opening) % PAUSE_EVERY === 0) yield 0;
+    if (openings.push(opening) % PAUSE_EVERY === 0) yield;
     startAt = endAt;
   }
   return openings;

@@ -75,7 +75,7 @@ export function* rotate(ledger: Ledger, turns: Turn[], watchSize: number): Work<
   for (const turn of turns) {
     const roster = openTurn(ledger, turn, watchSize);
     slots.push(closeTurn(ledger, turn.opening, callInTurn(ledger, turn, watchSize), roster));
-    if (slots.length % PAUSE_EVERY === 0) yield slots.length / turns.length;
+    if (slots.length % PAUSE_EVERY === 0) yield;
   }
   return slots;
 }

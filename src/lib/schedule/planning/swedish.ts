@@ -34,7 +34,7 @@ export function* turnGroups(
     const slot = filled(opening, called.memberIds, called.why, roster);
     slot.turn = called.turn;
     enterWatch(ledger, slot);
-    if (slots.push(slot) % PAUSE_EVERY === 0) yield index / openings.length;
+    if (slots.push(slot) % PAUSE_EVERY === 0) yield;
   }
   return slots.slice(carried);
 }

@@ -9,14 +9,6 @@ import { rotate, turnsOf } from './rotation';
 import { shareNights } from './sharing/shareNights';
 import { turnGroups } from './swedish';
 
-/** Keeps the progress from starting over. */
-function* asLastStep<Result>(work: Work<Result>): Work<Result> {
-  for (let step = work.next(); ; step = work.next()) {
-    if (step.done) return step.value;
-    yield 1;
-  }
-}
-
 function* man(voyage: VoyageSetup, kept: WatchSlot[], openings: Opening[], extending: boolean): Work<WatchSlot[]> {
   if (openings.length === 0) return [];
   const ledger = ledgerAfter(voyage, kept);
@@ -29,7 +21,7 @@ function* man(voyage: VoyageSetup, kept: WatchSlot[], openings: Opening[], exten
   // the plan depend on when the app was opened.
   if (extending) return shared;
   const plainLedger = ledgerAfter(voyage, kept);
-  const plain = yield* asLastStep(rotate(plainLedger, turns, voyage.watchSize));
+  const plain = yield* rotate(plainLedger, turns, voyage.watchSize);
   return spreadMs(ledger.hands, 'nightMs') < spreadMs(plainLedger.hands, 'nightMs') ? shared : plain;
 }
 

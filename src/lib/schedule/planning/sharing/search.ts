@@ -48,7 +48,7 @@ function survivors(byChanges: Draft[][], { width, alike }: Pass): Draft[] {
 }
 
 /** A beam search over the turns, which keeps the best drafts for each number of changes. */
-function* beam(hands: Hand[], stretch: Stretch, pass: Pass, progress: number): Work<Draft[]> {
+function* beam(hands: Hand[], stretch: Stretch, pass: Pass): Work<Draft[]> {
   const ahead = nightHoursAhead(stretch, pass.drift);
   const queue = [...hands].sort(inTurn);
   let drafts: Draft[] = [
@@ -64,13 +64,13 @@ function* beam(hands: Hand[], stretch: Stretch, pass: Pass, progress: number): W
       }
     }
     drafts = survivors(byChanges, pass);
-    yield progress;
+    yield;
   }
   return drafts;
 }
 
 /** The deviations from the plain rule, by turn, of the fairest plan found, and among equals of the steadiest. */
-export function* searchStretch(hands: Hand[], stretch: Stretch, progress: number): Work<Map<number, Deviation>> {
+export function* searchStretch(hands: Hand[], stretch: Stretch): Work<Map<number, Deviation>> {
   const excessMs = (draft: Draft) => Math.max(0, spreadMs(draft.queue, 'deckMs') - stretch.watchMs);
   const nightsMs = (draft: Draft) => spreadMs(draft.queue, 'nightMs');
   const fairest: Order<Draft> = (a, b) =>
@@ -85,7 +85,7 @@ export function* searchStretch(hands: Hand[], stretch: Stretch, progress: number
     // On the way, within one watch is even enough. Only at the end are dog watches spent on doing better.
     const enoughMs = stretch.last && PASSES.includes(pass) ? 0 : stretch.watchMs;
     if (best.some((draft) => draft.endStrainMs === 0 && nightsMs(draft) <= enoughMs)) break;
-    best = firstIn([...best, ...(yield* beam(hands, stretch, pass, progress))], fairest, 1);
+    best = firstIn([...best, ...(yield* beam(hands, stretch, pass))], fairest, 1);
   }
   const deviations = new Map<number, Deviation>();
   for (let step = best[0]?.latest; step; step = step.previous) deviations.set(step.index, step);

@@ -42,8 +42,7 @@ export function* shareNights(
   const slots: WatchSlot[] = [];
   for (const week of inStretches(turns, voyage)) {
     const firstRoster = openTurn(ledger, week[0]!, watchSize);
-    const progress = Math.min(1, slots.length / turns.length);
-    const deviations = yield* searchStretch(ledger.hands, stretchOf(week, voyage, dogDays), progress);
+    const deviations = yield* searchStretch(ledger.hands, stretchOf(week, voyage, dogDays));
     week.forEach((turn, index) => {
       const roster = index === 0 ? firstRoster : openTurn(ledger, turn, watchSize);
       const deviation = deviations.get(index);
