@@ -9,7 +9,21 @@ import { mendHoles } from '../../../src/lib/schedule/rolling';
 import { planWarnings } from '../../../src/lib/schedule/warnings';
 import { whyMe } from '../../../src/lib/schedule/whyMe';
 import { HOUR_MS } from '../../../src/lib/time/spans';
-import { draft, edited, hour, hoursOf, id, list, nameOf, outcomeOf, person, planned, underWay } from './ship';
+import {
+  draft,
+  edited,
+  hour,
+  hoursOf,
+  id,
+  list,
+  nameOf,
+  outcomeOf,
+  person,
+  planned,
+  spread,
+  totals,
+  underWay,
+} from './ship';
 
 const codes = (record: VoyageRecord, now = hour(0)) => planWarnings(record, now).map(({ code }) => code);
 const withPlan = (record: VoyageRecord, plan: Partial<Plan>) => ({ ...record, plan: { ...record.plan, ...plan } });
@@ -102,6 +116,18 @@ test('four people on 3 h watches are told of uneven nights, and sharing evens th
   const shared = edited(plain, { kind: 'configure', changes: { shareNights: true } }, hour(-1));
   expect(codes(shared)).toEqual([]);
   expect(shared.plan.slots.flatMap((slot) => slot.why)).toContain('evenNights');
+});
+
+test('someone who returns does not overtake others by their place in the list', () => {
+  const before = underWay(7, { watchSize: 2, watchHours: 6, days: 10 });
+  const after = edited(before, { kind: 'standDown', id: id('B'), until: hour(50), relieveNow: false }, hour(19));
+  const since = after.plan.slots.filter((slot) => slot.startAt >= hour(50));
+  expect(spread(totals(since, [...'ABCDEFG'].map(id)))).toBe(6);
+});
+
+test('regenerating shared nights with nothing changed moves nobody’s watch', () => {
+  const record = underWay(8, { watchSize: 3, watchHours: 5, days: 17, startAt: hour(13), shareNights: true });
+  expect(list(edited(record, { kind: 'generate' }, hour(26)))).toBe(list(record));
 });
 
 test('rest advice names too little rest and broken rest', () => {

@@ -8,6 +8,8 @@ export type Hand = {
   /** The place in the list. */
   place: number;
   deckMs: number;
+  /** Their `deckMs` when someone last joined or returned. What they stand from then on is shared equally too. */
+  baseMs: number;
   nightMs: number;
   /** When they last came on deck and went below, or 0. */
   onAt: number;
@@ -33,7 +35,7 @@ export const fullWatchMs = ({ system, watchHours }: VoyageSetup): number =>
 export function handOf(ledger: Ledger, id: string): Hand {
   let hand = ledger.accounts.get(id);
   if (!hand) {
-    hand = { id, place: 0, deckMs: 0, nightMs: 0, onAt: 0, offAt: 0 };
+    hand = { id, place: 0, deckMs: 0, baseMs: 0, nightMs: 0, onAt: 0, offAt: 0 };
     ledger.accounts.set(id, hand);
   }
   return hand;
@@ -54,10 +56,12 @@ export function enterRoster(ledger: Ledger, roster: Roster): void {
   const nightsMs = before.reduce((sum, hand) => sum + hand.nightMs, 0);
   const meanNightMs = Math.round(nightsMs / (before.length || 1) / NIGHT_STEP_MS) * NIGHT_STEP_MS;
   for (const hand of before) hand.nightMs -= meanNightMs;
+  const newcomers = after.filter((hand) => !before.includes(hand));
+  for (const hand of newcomers) hand.deckMs = Math.max(hand.deckMs, level);
   after.forEach((hand, place) => {
     hand.place = place;
     hand.nightMs += meanNightMs;
-    if (!before.includes(hand)) hand.deckMs = Math.max(hand.deckMs, level);
+    if (newcomers.length > 0) hand.baseMs = hand.deckMs;
   });
   ledger.roster = roster;
   ledger.hands = after;

@@ -1,16 +1,28 @@
 import { voyageSetupSchema, type VoyageSetup } from '../../voyage/voyage';
 import type { UndoableChange } from '../change';
 import { watchkeepers } from '../eligibility';
+import { verdictOn } from '../fairness';
 import type { VoyageRecord } from '../plan';
 import { frozenCount, withPlan } from '../planning/replan';
 import { replansFor } from './reach';
 import { changedFields, invalid, type Attempt } from './step';
 
+/** A second search for shared nights would move people's watches with no better result, unless there is cause. */
+function isSearchedOut(record: VoyageRecord): boolean {
+  const { voyage, plan } = record;
+  const searched = plan.generated && voyage.system === 'rotation' && voyage.shareNights;
+  return searched && !plan.slots.some((slot) => slot.isManualEdit) && verdictOn(record).code !== 'unevenHours';
+}
+
 export function generate(record: VoyageRecord): Attempt {
   const eligible = watchkeepers(record).length;
   if (record.voyage.status === 'draft' && eligible < 2) return { code: 'needsTwo', eligible };
   const change = { kind: record.plan.generated ? 'regenerated' : 'generated' } as const;
-  return { record: withPlan(record, { generated: true }), change, replans: 'watches' };
+  return {
+    record: withPlan(record, { generated: true }),
+    change,
+    replans: isSearchedOut(record) ? 'duties' : 'watches',
+  };
 }
 
 function describe(fields: (keyof VoyageSetup)[], before: VoyageSetup, after: VoyageSetup): UndoableChange {

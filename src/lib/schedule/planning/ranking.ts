@@ -2,8 +2,9 @@ import type { Hand } from '../ledger';
 
 export type Order<Item> = (a: Item, b: Item) => number;
 
-/** The rotation's rule: fewest hours, then longest rest, then list order. */
-export const inTurn: Order<Hand> = (a, b) => a.deckMs - b.deckMs || a.offAt - b.offAt || a.place - b.place;
+/** The rotation's rule: fewest hours, then longest rest, then fewest hours since anyone joined, then list order. */
+export const inTurn: Order<Hand> = (a, b) =>
+  a.deckMs - b.deckMs || a.offAt - b.offAt || b.baseMs - a.baseMs || a.place - b.place;
 
 export const longestRested: Order<Hand> = (a, b) => a.offAt - b.offAt || inTurn(a, b);
 

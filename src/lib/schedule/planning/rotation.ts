@@ -44,7 +44,8 @@ function reasonOver(hand: Hand, below: Hand | undefined): Reason {
   if (!below) return 'allHands';
   if (inTurn(hand, below) > 0) return 'rested';
   if (hand.deckMs < below.deckMs) return 'fewestHours';
-  return hand.offAt < below.offAt ? 'longestRest' : 'listOrder';
+  if (hand.offAt < below.offAt) return 'longestRest';
+  return hand.baseMs > below.baseMs ? 'fewestHours' : 'listOrder';
 }
 
 /** Whom the plain rule calls, besides those who are set by hand, and why. */

@@ -1,4 +1,3 @@
-import { HOUR_MS } from '../../../time/spans';
 import type { Hand } from '../../ledger';
 import type { Opening } from '../openings';
 import { firstIn, inTurn, restedFirst, type Sparing } from '../ranking';
@@ -19,8 +18,11 @@ export type Draft = {
   dogCost: number;
   /** By how much it has broken the rules on rest and hours. Only a change of crew or a hand edit can force that. */
   strainMs: number;
-  /** If it follows the plain rule from here: its strain, and the sum of the squares of everyone's night hours. */
+  /** If it follows the plain rule from here: its strain, */
   endStrainMs: number;
+  /** by how much more than a watch the hours since anyone joined will differ, */
+  unequalMs: number;
+  /** and the sum of the squares of everyone's night hours. */
   unevenness: number;
 };
 
@@ -60,30 +62,13 @@ function stand(draft: Draft, called: Hand[], { startAt, endAt, nightMs, pin }: O
     if (restMs < stretch.leastRestMs) strainMs += stretch.leastRestMs - restMs;
     if (endAt - onAt > stretch.longestStandMs) strainMs += endAt - onAt - stretch.longestStandMs;
     const deckMs = pin?.memberIds.includes(hand.id) ? hand.deckMs : hand.deckMs + endAt - startAt;
-    enqueue(queue, { id: hand.id, place: hand.place, deckMs, nightMs: hand.nightMs + nightMs, onAt, offAt: endAt });
+    const { id, place, baseMs } = hand;
+    enqueue(queue, { id, place, deckMs, baseMs, nightMs: hand.nightMs + nightMs, onAt, offAt: endAt });
   }
   const excessMs = queue[queue.length - 1]!.deckMs - queue[0]!.deckMs - stretch.watchMs;
   if (excessMs >= stretch.watchMs / 2) strainMs += excessMs;
   const { latest, changes, dogDay, dogCost } = draft;
-  return { queue, latest, changes, dogDay, dogCost, strainMs, endStrainMs: 0, unevenness: 0 };
-}
-
-/** Each place in the queue has its seat in the coming lap, and with it a share of the nights ahead. */
-export function forecast(draft: Draft, nextIndex: number, stretch: Stretch, nightHoursAhead: number[]): Draft {
-  const { size, seatStartAt, leastRestMs } = stretch;
-  const { queue } = draft;
-  let endStrainMs = draft.strainMs;
-  let unevenness = 0;
-  for (let place = 0, seat = nextIndex * size; place < queue.length; place++, seat++) {
-    const hand = queue[place]!;
-    const nightHours = hand.nightMs / HOUR_MS + nightHoursAhead[seat]!;
-    const shortMs = hand.offAt + leastRestMs - seatStartAt[seat]!;
-    unevenness += nightHours * nightHours;
-    if (shortMs > 0) endStrainMs += shortMs;
-  }
-  draft.endStrainMs = endStrainMs;
-  draft.unevenness = unevenness;
-  return draft;
+  return { queue, latest, changes, dogDay, dogCost, strainMs, endStrainMs: 0, unequalMs: 0, unevenness: 0 };
 }
 
 function deviate(draft: Draft, index: number, called?: Hand[], split?: Split): Draft {

@@ -1,8 +1,9 @@
 import type { Work } from '../../../async/work';
 import { spreadMs, type Hand } from '../../ledger';
 import { firstIn, inTurn, type Order } from '../ranking';
-import { book, continuations, forecast, type Deviation, type Draft } from './drafts';
-import { nightHoursAhead, type Stretch } from './stretch';
+import { book, continuations, type Deviation, type Draft } from './drafts';
+import { forecast, outlookOn } from './forecast';
+import type { Stretch } from './stretch';
 
 /** One search: whether it may split watches, its forecast, and how many drafts it keeps in all and of one kind. */
 type Pass = { dogs: boolean; drift: number; width: number; alike: number };
@@ -19,7 +20,8 @@ const WIDER_PASSES: Pass[] = [
   { dogs: false, drift: 0.4, width: 20, alike: 4 },
 ];
 
-const byPromise: Order<Draft> = (a, b) => a.endStrainMs - b.endStrainMs || a.unevenness - b.unevenness;
+const byPromise: Order<Draft> = (a, b) =>
+  a.endStrainMs - b.endStrainMs || a.unequalMs - b.unequalMs || a.unevenness - b.unevenness;
 
 /** Keeps the most promising few. Two that promise the same are mostly the same plan with other names in it. */
 function admit(best: Draft[], draft: Draft, most: number): void {
@@ -49,10 +51,20 @@ function survivors(byChanges: Draft[][], { width, alike }: Pass): Draft[] {
 
 /** A beam search over the turns, which keeps the best drafts for each number of changes. */
 function* beam(hands: Hand[], stretch: Stretch, pass: Pass): Work<Draft[]> {
-  const ahead = nightHoursAhead(stretch, pass.drift);
+  const outlook = outlookOn(stretch, hands, pass.drift);
   const queue = [...hands].sort(inTurn);
   let drafts: Draft[] = [
-    { queue, latest: undefined, changes: 0, dogDay: -1, dogCost: 0, strainMs: 0, endStrainMs: 0, unevenness: 0 },
+    {
+      queue,
+      latest: undefined,
+      changes: 0,
+      dogDay: -1,
+      dogCost: 0,
+      strainMs: 0,
+      endStrainMs: 0,
+      unequalMs: 0,
+      unevenness: 0,
+    },
   ];
   for (const [index, turn] of stretch.turns.entries()) {
     const byChanges: Draft[][] = [];
@@ -60,7 +72,7 @@ function* beam(hands: Hand[], stretch: Stretch, pass: Pass): Work<Draft[]> {
       // The ledger has the first turn's bookings already.
       if (index > 0) draft.queue = book(draft.queue, turn);
       for (const next of continuations(draft, index, stretch, pass.dogs)) {
-        admit((byChanges[next.changes] ??= []), forecast(next, index + 1, stretch, ahead), pass.alike);
+        admit((byChanges[next.changes] ??= []), forecast(next, index + 1, stretch, outlook), pass.alike);
       }
     }
     drafts = survivors(byChanges, pass);
@@ -76,6 +88,7 @@ export function* searchStretch(hands: Hand[], stretch: Stretch): Work<Map<number
   const fairest: Order<Draft> = (a, b) =>
     a.endStrainMs - b.endStrainMs ||
     excessMs(a) - excessMs(b) ||
+    a.unequalMs - b.unequalMs ||
     nightsMs(a) - nightsMs(b) ||
     a.changes - b.changes ||
     a.dogCost - b.dogCost;
@@ -84,7 +97,7 @@ export function* searchStretch(hands: Hand[], stretch: Stretch): Work<Map<number
   for (const pass of stretch.last ? [...PASSES, ...WIDER_PASSES] : PASSES) {
     // On the way, within one watch is even enough. Only at the end are dog watches spent on doing better.
     const enoughMs = stretch.last && PASSES.includes(pass) ? 0 : stretch.watchMs;
-    if (best.some((draft) => draft.endStrainMs === 0 && nightsMs(draft) <= enoughMs)) break;
+    if (best.some((draft) => draft.endStrainMs + draft.unequalMs === 0 && nightsMs(draft) <= enoughMs)) break;
     best = firstIn([...best, ...(yield* beam(hands, stretch, pass))], fairest, 1);
   }
   const deviations = new Map<number, Deviation>();

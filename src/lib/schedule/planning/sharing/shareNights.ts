@@ -42,7 +42,7 @@ export function* shareNights(
   const slots: WatchSlot[] = [];
   for (const week of inStretches(turns, voyage)) {
     const firstRoster = openTurn(ledger, week[0]!, watchSize);
-    const deviations = yield* searchStretch(ledger.hands, stretchOf(week, voyage, dogDays));
+    const deviations = yield* searchStretch(ledger.hands, stretchOf(week, turns.at(-1)!.opening, voyage, dogDays));
     week.forEach((turn, index) => {
       const roster = index === 0 ? firstRoster : openTurn(ledger, turn, watchSize);
       const deviation = deviations.get(index);

@@ -23,6 +23,8 @@ export type Stretch = {
   seatStartAt: number[];
   /** The voyage ends here, or may: no later week is sure to mend what this one leaves uneven. */
   last: boolean;
+  /** When the hours since anyone joined must be within a watch. Null if someone is still to return. */
+  settlesAt: number | null;
 };
 
 const CUSTOMARY_SPLIT_HOUR = 18;
@@ -45,8 +47,8 @@ export function inStretches(turns: Turn[], { startAt, endAt }: VoyageSetup): Tur
   return stretches;
 }
 
-/** `dogDays` have their dog watches already. */
-export function stretchOf(turns: Turn[], voyage: VoyageSetup, dogDays: ReadonlySet<number>): Stretch {
+/** `final` is the last watch that is being planned. `dogDays` have their dog watches already. */
+export function stretchOf(turns: Turn[], final: Opening, voyage: VoyageSetup, dogDays: ReadonlySet<number>): Stretch {
   const { timeZone } = voyage;
   const watchMs = voyage.watchHours * HOUR_MS;
   const handCount = turns[0]!.opening.handIds.length;
@@ -59,7 +61,7 @@ export function stretchOf(turns: Turn[], voyage: VoyageSetup, dogDays: ReadonlyS
     return { halves: halves(timeZone, opening), day, offCustom };
   });
 
-  const { endAt } = turns.at(-1)!.opening;
+  const { endAt, handIds } = turns.at(-1)!.opening;
   const seatStartAt = Array.from({ length: turns.length * size + handCount }, (_, seat) => {
     const index = Math.floor(seat / size);
     return turns[index]?.opening.startAt ?? endAt + (index - turns.length) * watchMs;
@@ -67,24 +69,7 @@ export function stretchOf(turns: Turn[], voyage: VoyageSetup, dogDays: ReadonlyS
 
   const leastRestMs = ((Math.floor(handCount / size) - 1) * watchMs) / 2;
   const longestStandMs = Math.ceil(size / (handCount - size)) * watchMs;
-  return { turns, splits, watchMs, size, leastRestMs, longestStandMs, seatStartAt, last: endAt >= (voyage.endAt ?? 0) };
-}
-
-/**
- * By seat: the night hours that its holder can expect from there to the end. With no `drift` everyone keeps their order.
- * With some, a part of each lap's share comes from the seats on either side, so that a step towards the night
- * watches, or away from them, counts for something before it arrives.
- */
-export function nightHoursAhead({ turns, size, seatStartAt }: Stretch, drift: number): number[] {
-  const seatCount = turns.length * size;
-  const lap = seatStartAt.length - seatCount;
-  const ahead = seatStartAt.map(() => 0);
-  for (let seat = seatCount - 1; seat >= 0; seat--) {
-    const next = seat + lap;
-    const canDrift = next + size < seatCount && lap >= 2 * size;
-    const beside = canDrift ? (ahead[next - size]! + ahead[next + size]!) / 2 : ahead[next]!;
-    const nightHours = turns[Math.floor(seat / size)]!.opening.nightMs / HOUR_MS;
-    ahead[seat] = nightHours + ahead[next]! + drift * (beside - ahead[next]!);
-  }
-  return ahead;
+  const last = endAt >= (voyage.endAt ?? 0);
+  const settlesAt = last ? endAt : sameIds(handIds, final.handIds) ? final.endAt : null;
+  return { turns, splits, watchMs, size, leastRestMs, longestStandMs, seatStartAt, last, settlesAt };
 }
