@@ -12,6 +12,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which on two cores is half.
+  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   projects: [
     {
       displayName: 'node',

@@ -15,6 +15,7 @@ export function ensureWebBuild() {
   const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
   unlessDone({ stamp: 'dist/web/.built', inputs, settings }, () => {
     console.log('Building for the browser…');
-    run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web']);
+    // Without a team the widget's plugin warns about iOS builds, also in this one.
+    run('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], { APPLE_TEAM_ID: 'none' });
   });
 }
