@@ -10,6 +10,8 @@ import { addVoyage, DEPARTURE, openPhone } from '../support/voyages';
 
 test.each([
   'Anna, Ben Olsen, Søren',
+  'Anna, Ben Olsen, and Søren',
+  'Anna & Ben Olsen und Søren',
   'Anna\r\nBen Olsen\r\n\r\nSøren\r\n',
   '\ufeff1. Anna\n2) Ben\u00a0 Olsen\n3. \u200eSøren',
   '• Anna\n- Ben Olsen;\tSøren,',
