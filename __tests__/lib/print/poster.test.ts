@@ -69,3 +69,10 @@ test('a crowded week gets smaller type, then more pages, and loses no day', () =
   expect(fitWeek(crowded).pages.length).toBeGreaterThan(1);
   expect(fitWeek(crowded).pages.flat()).toEqual(crowded);
 });
+
+test('a training ship’s Swedish watches read from top to bottom, and the pages of one week are told apart', () => {
+  const details = Object.fromEntries([...'ABCDEFGH'].map((letter) => [letter, { name: `${letter}strid Lindqvist` }]));
+  const poster = posterOf(planned(8, { days: 14, system: 'fixed', watchSize: 4, details }), DEPARTURE);
+  expect(fitWeek(poster.weeks[1].days).columns).toBe(1);
+  expect(posterHtml(poster)).toMatch(/Week 2 of 3 \(1\/2\).*Week 2 of 3 \(2\/2\)/s);
+});

@@ -4,7 +4,7 @@ import type { PosterDay } from './poster';
 const WIDTH_PT = 525;
 const HEIGHT_PT = 650;
 const SIZES_PT = [13, 12, 11, 10, 9];
-const COLUMN_COUNTS = [2, 3, 4];
+const COLUMN_COUNTS = [1, 2, 3, 4];
 /** Lines that break between words are not full. */
 const WRAPPED_SHARE = 0.8;
 
@@ -83,7 +83,7 @@ function longestWordEm(days: PosterDay[]): number {
 }
 
 /**
- * The largest type at which a week takes the fewest pages. Pages are broken here, and not by the print engine, so that
+ * The largest type, in the fewest columns, at which a week takes the fewest pages. Pages are broken here, and not by the print engine, so that
  * each has its heading and no day is cut in two.
  */
 export function fitWeek(days: PosterDay[]): WeekFit {

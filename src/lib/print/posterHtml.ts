@@ -58,9 +58,10 @@ function dayBlock({ date, duties, watches }: PosterDay, columns: number): string
 
 function weekPages(poster: Poster, week: PosterWeek): string[] {
   const { sizePt, columns, pages } = fitWeek(week.days);
-  return pages.map((days) => {
+  return pages.map((days, index) => {
+    const heading = pages.length > 1 ? `${week.heading} (${index + 1}/${pages.length})` : week.heading;
     const blocks = days.map((day) => dayBlock(day, columns)).join('');
-    return `<section style="font-size:${sizePt}pt">${header(poster, week)}${blocks}</section>`;
+    return `<section style="font-size:${sizePt}pt">${header(poster, { ...week, heading })}${blocks}</section>`;
   });
 }
 
