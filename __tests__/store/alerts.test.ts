@@ -1,3 +1,5 @@
+import { pauseEnds } from '../../src/lib/alerts/pause';
+import { DEFAULT_PREFERENCES, preferencesSchema } from '../../src/lib/settings/settings';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/time/spans';
 import { drainPromises } from '../../src/services/clock/localClock';
 import { addVoyage, DEPARTURE, edited, openPhone } from '../support/voyages';
@@ -114,4 +116,43 @@ test('the test alert sounds a few seconds later, or says that it cannot', async 
   expect(phone.services.notifier.fired()).toMatchObject([{ title: 'Test alert', sound: 'bell' }]);
   phone.services.notifier.setPermission({ notifications: 'denied' });
   expect(await phone.app.alerts.test()).toBe(false);
+});
+
+describe('a pause for the night', () => {
+  const hoursOn = (hours) => DEPARTURE + hours * HOUR_MS;
+
+  test('ends on one of the next three morning hours', () => {
+    const offered = (hours) => pauseEnds('Europe/Stockholm', hoursOn(hours)).map((at) => (at - DEPARTURE) / HOUR_MS);
+    expect([offered(10), offered(14), offered(19)]).toEqual([
+      [18, 20, 22],
+      [18, 20, 22],
+      [20, 22, 42],
+    ]);
+  });
+
+  test('leaves the later alerts with the system, outlasts a restart, and can be lifted', async () => {
+    const { phone, id } = await underWay({ endAt: hoursOn(27) });
+    await phone.app.settings.patch({ alertsPause: { voyageId: id, until: hoursOn(18) } });
+    await drainPromises();
+    expect(await announced(phone)).toEqual([18, 21, 24]);
+    await phone.restart();
+    await phone.open();
+    expect(await announced(phone)).toEqual([18, 21, 24]);
+    await phone.app.settings.patch({ alertsPause: null });
+    await drainPromises();
+    expect(await announced(phone)).toHaveLength(8);
+  });
+
+  test('does not silence the next voyage', async () => {
+    const { phone, id } = await underWay();
+    await phone.app.settings.patch({ alertsPause: { voyageId: id, until: hoursOn(18) } });
+    await edited(phone, id, { kind: 'end' });
+    await addVoyage(phone, { endAt: hoursOn(9) });
+    expect(await announced(phone)).toEqual([3, 6]);
+  });
+
+  test('is absent from older settings, which open whole', () => {
+    const stored = { ...DEFAULT_PREFERENCES, leadMin: 30, alertsPause: undefined };
+    expect(preferencesSchema.parse(stored)).toMatchObject({ leadMin: 30, alertsPause: null });
+  });
 });

@@ -27,7 +27,7 @@ export function createAlertStore({ services: { clock, crashes, notifier }, lifec
     const pending = (await notifier.pending()).filter(({ id }) => id.startsWith(ALERT_PREFIX));
     const now = clock.now();
     const pendingAt = new Map(pending.map(({ id, at }) => [id, at]));
-    const wanted = record ? wantedAlerts(record, settings.state.getState().leadMin, pendingAt, now) : [];
+    const wanted = record ? wantedAlerts(record, settings.state.getState(), pendingAt, now) : [];
 
     const unwanted = pending.filter(({ id }) => !wanted.some((alert) => alert.id === id));
     if (unwanted.length > 0) await notifier.cancel(unwanted.map(({ id }) => id));
@@ -70,9 +70,10 @@ export function createAlertStore({ services: { clock, crashes, notifier }, lifec
   const askPermission = async () => adopt(await notifier.requestPermission());
 
   voyages.onChange(sync);
-  settings.state.subscribe(
-    (now, before) => now.leadMin !== before.leadMin && lifecycle.state.getState().loaded && void sync(),
-  );
+  settings.state.subscribe((now, before) => {
+    const changed = now.leadMin !== before.leadMin || now.alertsPause !== before.alertsPause;
+    if (changed && lifecycle.state.getState().loaded) void sync();
+  });
   lifecycle.state.subscribe((now, before) => now.timeZone !== before.timeZone && void sync());
   lifecycle.on('open', async () => adopt(await notifier.permission()));
   lifecycle.on('upkeep', () => (clock.now() < settled.from || clock.now() >= settled.until) && sync());

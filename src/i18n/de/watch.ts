@@ -24,6 +24,14 @@ export const watchDe: typeof watchEn = {
     testTitle: 'Probeweckruf',
     testBody: 'So klingt ein Weckruf zur Wache.',
   },
+  pause: {
+    title: 'Weckrufe pausieren',
+    hint: 'Für eine Nacht vor Anker oder im Hafen',
+    text: 'Dieses Handy weckt zu keiner Wache, die vorher beginnt. Wachplan, Logbuch und Ankeralarm laufen weiter.',
+    until: 'Bis %{time}',
+    paused: 'Weckrufe pausiert bis %{time}',
+    resume: 'Jetzt fortsetzen',
+  },
   banner: {
     off: 'Weckrufe sind aus',
     offHint: 'Mitteilungen sind nicht erlaubt, also wird niemand geweckt.',

@@ -22,6 +22,14 @@ export const watchEn = {
     testTitle: 'Test alert',
     testBody: 'This is how a watch alert sounds.',
   },
+  pause: {
+    title: 'Pause watch alerts',
+    hint: 'For a night at anchor or in harbour',
+    text: 'This phone announces no watch that starts before then. The schedule, the logbook and the anchor alarm go on.',
+    until: 'Until %{time}',
+    paused: 'Watch alerts paused until %{time}',
+    resume: 'Resume now',
+  },
   banner: {
     off: 'Watch alerts are off',
     offHint: 'Notifications are not allowed, so nobody will be woken.',

@@ -17,6 +17,7 @@ export const preferencesSchema = z.object({
   backgroundTracking: z.boolean(),
   backupEnabled: z.boolean(),
   lastBackupAt: instantSchema.nullable(),
+  alertsPause: z.object({ voyageId: z.string(), until: instantSchema }).nullable().default(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type SpeedUnit = Preferences['speedUnit'];
@@ -31,4 +32,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   backgroundTracking: true,
   backupEnabled: false,
   lastBackupAt: null,
+  alertsPause: null,
 };
