@@ -65,8 +65,8 @@ async function routePixels(page, map) {
 
 test('acceptance 8: with location denied, a watch change shows "position unavailable"', async ({ page }) => {
   await launchOnVoyage(page);
-  await expect(page.getByText('Location is not allowed')).toBeVisible();
-  await openTab(page, 'Logbook');
+  await expect(page.getByText('Location is not allowed')).toBeInViewport();
+  await press(page, /^Location is not allowed/);
   await page.clock.fastForward('03:00:00');
   await expect(entries(page)).toHaveText([/15:00.*position unavailable.*On: Ben.*Off: Anna/, /12:00/]);
 });

@@ -65,7 +65,7 @@ test('wind 30 with an unknown gust warns, in the chosen unit, and outlasts a gar
     forecast((time) => (time === DEPARTURE + 2 * HOUR ? { wind: 30, gust: null } : {})),
   );
   await launchOnVoyage(page, { settings: { speedUnit: 'ms' } });
-  await expect(page.getByTestId('weather-summary')).toContainText(/Storm warning.*From Tue 1 Jun 14:00/);
+  await expect(page.getByRole('button', { name: /^Storm warning.*From Tue 1 Jun 14:00/ })).toBeInViewport({ ratio: 1 });
 
   await mockWeather(page, '<html>Marina Wi-Fi</html>');
   await page.reload();

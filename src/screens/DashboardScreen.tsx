@@ -1,14 +1,17 @@
 import { AnchorBadge } from '../features/anchor/AnchorBadge';
 import { AfterArrival } from '../features/dashboard/AfterArrival';
 import { BeforeDeparture } from '../features/dashboard/BeforeDeparture';
+import { Overdue } from '../features/dashboard/Overdue';
 import { VoyageMenu } from '../features/dashboard/VoyageMenu';
 import { WatchNow } from '../features/dashboard/WatchNow';
-import { LoggingStatus } from '../features/logbook/LoggingStatus';
+import { LoggingFault, LoggingStatus } from '../features/logbook/LoggingStatus';
 import { ScheduleNotices } from '../features/schedule/ScheduleNotices';
 import { StandDownCard } from '../features/schedule/StandDownCard';
 import { AlertBanner } from '../features/status/AlertBanner';
+import { PauseBanner } from '../features/status/AlertPause';
 import { JoinNowBanner } from '../features/transfer/JoinNowBanner';
 import { VoyagePage } from '../features/voyages/VoyagePage';
+import { StormNotice } from '../features/weather/StormNotice';
 import { WeatherSummary } from '../features/weather/WeatherSummary';
 import { useRoutes } from '../hooks/routes';
 import { usePreference } from '../hooks/usePreference';
@@ -25,27 +28,36 @@ export function DashboardScreen() {
   const followed = useActiveVoyageId() === id;
   useScreenAwake(usePreference('keepScreenOn') && status === 'active');
 
+  const notices = (
+    <>
+      {status === 'active' && <Overdue />}
+      <ScheduleNotices />
+    </>
+  );
   return (
     <VoyagePage
       title={name}
       subtitle={factsText(t(`voyage.status.${status}`), vessel)}
+      stage={status}
       actions={<IconButton icon="settings" label={t('settings.title')} onPress={() => routes.navigate('Settings')} />}
     >
       {followed && <AlertBanner />}
       {status === 'active' && !followed && <JoinNowBanner />}
+      {followed && <PauseBanner />}
       <AnchorBadge />
+      {status !== 'finished' && <StormNotice />}
+      {followed && <LoggingFault />}
       <Panes
         first={
           <>
             {status === 'draft' && <BeforeDeparture />}
-            {status === 'finished' ? <AfterArrival /> : <WatchNow />}
+            {status === 'finished' ? <AfterArrival /> : <WatchNow notices={notices} />}
           </>
         }
         second={
           <>
-            {status !== 'finished' && <ScheduleNotices />}
             {status !== 'finished' && <WeatherSummary />}
-            {followed && <LoggingStatus />}
+            {followed && <LoggingStatus unlessAtFault />}
             {status === 'active' && <StandDownCard />}
             <VoyageMenu />
           </>

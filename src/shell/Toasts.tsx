@@ -11,7 +11,7 @@ const config: ToastConfig = {
   status: ({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) =>
     isVisible && (
       <Column role="status" style={styles.toast}>
-        <Banner tone={props.tone} text={text1} />
+        <Banner tone={props.tone} text={text1} textFace="toast" />
       </Column>
     ),
 };

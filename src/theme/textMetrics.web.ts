@@ -8,3 +8,5 @@ export function textMetrics(font: string, size: number, line: number, maxScale: 
   const scale = Math.min(userScale, maxScale);
   return { fontFamily: `${font}, system-ui, sans-serif`, fontSize: size * scale, lineHeight: line * scale };
 }
+
+export const useTextScale = () => userScale;

@@ -17,12 +17,17 @@ const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export const faces = {
   title: face('Inter_700Bold', 28, 34, 1.2),
+  longTitle: face('Inter_700Bold', 20, 25, 1.2),
   sheetTitle: face('Inter_800ExtraBold', 22, 28, 1.4),
   heading: face('Inter_700Bold', 18, 24, 1.7),
   button: face('Inter_600SemiBold', 16, 22, 2),
   input: face('Inter_400Regular', 16, 22, 2),
   body: face('Inter_400Regular', 15, 22, 2),
-  strong: face('Inter_600SemiBold', 15, 22, 2, tabular),
+  /** A toast cannot be scrolled, so all of it has to fit the screen. */
+  toast: face('Inter_400Regular', 15, 22, 1.4),
+  strong: face('Inter_600SemiBold', 15, 22, 2),
+  /** For times and positions. It is not for names, since tabular type widens a hyphen too. */
+  figures: face('Inter_600SemiBold', 15, 22, 2, tabular),
   caption: face('Inter_400Regular', 13, 18, 2),
   badge: face('Inter_700Bold', 12, 16, 2),
   overline: face('Inter_700Bold', 12, 16, 2, { textTransform: 'uppercase', letterSpacing: 0.6 }),

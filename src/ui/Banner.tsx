@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { space } from '../theme/metrics';
 import { tones, type Tone } from '../theme/palettes';
+import type { FaceName } from '../theme/typeface';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,7 @@ type Props = {
   tone: Tone;
   title?: string;
   text?: string;
+  textFace?: FaceName;
   icon?: IconName;
   /** Buttons that mend what the banner names. */
   actions?: (ButtonProps | false | null | undefined)[];
@@ -22,11 +24,11 @@ type Props = {
 };
 
 /** A status, as a tinted panel with an outline. */
-export function Banner({ tone, title, text, icon = icons[tone], actions = [], children }: Props) {
+export function Banner({ tone, title, text, textFace, icon = icons[tone], actions = [], children }: Props) {
   const { ink, fill } = tones[tone];
   const buttons = actions.filter((action) => !!action);
   return (
-    <Card edge={ink} fill={fill} style={styles.panel}>
+    <Card edge={tone === 'quiet' ? 'outline' : ink} fill={fill} style={styles.panel}>
       <Row style={styles.top} role={tone === 'danger' ? 'alert' : undefined}>
         <Icon name={icon} color={ink} size={22} />
         <Column gap="xs" grow>
@@ -35,7 +37,7 @@ export function Banner({ tone, title, text, icon = icons[tone], actions = [], ch
               {title}
             </Txt>
           ) : null}
-          {text ? <Txt>{text}</Txt> : null}
+          {text ? <Txt face={textFace}>{text}</Txt> : null}
         </Column>
       </Row>
       {children}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,9 @@ import { Caption } from './Caption';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
+
+/** More letters than this would take a second line of the largest type. */
+const LONG_TITLE = 16;
 
 type Props = {
   title: string;
@@ -22,19 +25,23 @@ type Props = {
   footer?: ReactNode;
   /** False for a child that scrolls itself, such as a long list. It then fills the page, inside the side margins. */
   scroll?: boolean;
+  /** When this changes, the page returns to its top, where the news is. */
+  stage?: string;
   children: ReactNode;
 };
 
-export function Page({ title, subtitle, onBack, backLabel, actions, footer, scroll = true, children }: Props) {
+export function Page({ title, subtitle, onBack, backLabel, actions, footer, scroll = true, stage, children }: Props) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [stage]);
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.page, paddingBottom: aboveTabs ? 0 : bottom }]}>
       <Row gap="none" style={[styles.column, styles.header, onBack && styles.withBack]}>
         {onBack && <IconButton icon="arrow-back" label={backLabel ?? t('common.back')} onPress={onBack} />}
         <Column gap="none" grow>
-          <Txt face="title" role="heading" aria-level={1} numberOfLines={2}>
+          <Txt face={title.length > LONG_TITLE ? 'longTitle' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Txt>
           <Caption numberOfLines={1}>{subtitle}</Caption>
@@ -42,7 +49,11 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
         {actions}
       </Row>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+        >
           {children}
         </ScrollView>
       ) : (

@@ -1,30 +1,23 @@
-import { StyleSheet } from 'react-native';
-
 import { useRoutes } from '../../hooks/routes';
 import { factsText } from '../../i18n/listWords';
 import { t } from '../../i18n/translate';
 import type { AnchorWatch } from '../../lib/anchor/watch';
 import { metresBetween } from '../../lib/geo/position';
-import { space } from '../../theme/metrics';
-import { type Tone, tones } from '../../theme/palettes';
-import { Card } from '../../ui/Card';
-import { MenuRow } from '../../ui/MenuRow';
+import type { Tone } from '../../theme/palettes';
+import { Notice } from '../../ui/Notice';
 import { useAnchorage, useLength, useWatch } from './useAnchorage';
 import { useStanding } from './useStanding';
 
 function Badge({ tone, hint }: { tone: Tone; hint: string }) {
   const routes = useRoutes();
-  const { ink, fill } = tones[tone];
   return (
-    <Card edge={ink} fill={fill} style={styles.badge}>
-      <MenuRow
-        icon="anchor"
-        color={ink}
-        label={t('anchor.title')}
-        hint={hint}
-        onPress={() => routes.navigate('AnchorWatch')}
-      />
-    </Card>
+    <Notice
+      tone={tone}
+      icon="anchor"
+      label={t('anchor.title')}
+      hint={hint}
+      onPress={() => routes.navigate('AnchorWatch')}
+    />
   );
 }
 
@@ -45,5 +38,3 @@ export function AnchorBadge() {
   if (watch) return <RunningBadge watch={watch} />;
   return anchorage && <Badge tone="caution" hint={t('anchor.status.draft')} />;
 }
-
-const styles = StyleSheet.create({ badge: { paddingVertical: space.xs, paddingHorizontal: space.md } });

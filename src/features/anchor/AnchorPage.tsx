@@ -3,14 +3,17 @@ import { type ComponentProps, type ComponentType, useEffect } from 'react';
 
 import { useApp } from '../../hooks/useApp';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
+import { useActiveVoyageId } from '../../hooks/useVoyage';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Empty } from '../../ui/Empty';
 import type { Page } from '../../ui/Page';
 import { Panes } from '../../ui/Panes';
 import { Section } from '../../ui/Section';
 import { usePro } from '../paywall/usePro';
+import { PauseRow } from '../status/AlertPause';
 import { AlarmHistory } from './AlarmHistory';
 import { Checks } from './Checks';
 import { CircleCard } from './CircleCard';
@@ -28,6 +31,7 @@ type PageProps = ComponentProps<typeof Page>;
 export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> & { frame: ComponentType<PageProps> }) {
   const { anchor, lifecycle } = useApp();
   const { pro, unlock } = usePro();
+  const underWay = useActiveVoyageId() !== null;
   const focused = useIsFocused();
   const watch = useWatch();
   const anchorage = useAnchorage();
@@ -88,6 +92,11 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
   const controls = (
     <>
       <CircleCard />
+      {watch && underWay && (
+        <Card>
+          <PauseRow />
+        </Card>
+      )}
       {watch && <Button look="danger" icon="stop" label={t('anchor.stop')} onPress={stop} />}
       {anchorage && !watch && (
         <Button look="secondary" icon="undo" label={t('anchor.discard')} onPress={anchor.setup.forget} />
@@ -101,7 +110,12 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
   );
 
   return (
-    <Frame title={t('anchor.title')} footer={footer} {...rest}>
+    <Frame
+      title={t('anchor.title')}
+      footer={footer}
+      stage={watch ? 'watching' : anchorage ? 'dropped' : 'idle'}
+      {...rest}
+    >
       <Panes first={picture} second={controls} />
     </Frame>
   );

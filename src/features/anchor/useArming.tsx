@@ -43,8 +43,7 @@ export function useArming() {
     await checks.refresh();
     const gaps = checks.state.getState().gaps ?? [];
     // Arming itself refuses the first two, and a browser's limit is no news that would stop anybody.
-    if (gaps.length === 0 || gaps.some((gap) => gap === 'location' || gap === 'precise' || gap === 'browser'))
-      return true;
+    if (gaps.includes('location') || gaps.includes('precise') || gaps.every((gap) => gap === 'browser')) return true;
     return (await presentSheet<boolean>((close) => <ChecksSheet onStart={() => close(true)} />)) ?? false;
   }
 

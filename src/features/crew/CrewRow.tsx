@@ -5,6 +5,7 @@ import { t } from '../../i18n/translate';
 import type { NamedMember } from '../../lib/voyage/names';
 import type { MemberDetails, Voyage } from '../../lib/voyage/voyage';
 import { space } from '../../theme/metrics';
+import { useTextScale } from '../../theme/textMetrics';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Layout';
 import { presentSheet } from '../../ui/sheets';
@@ -14,9 +15,13 @@ import { DutyToggle } from './DutyToggle';
 import { EditMemberSheet } from './EditMemberSheet';
 import { MemberLine } from './MemberLine';
 
+/** A long name wraps. The toggles go below it only when they would leave it less than this. */
+const NAME_DP = 140;
+
 export function CrewRow({ voyage, member, note }: { voyage: Voyage; member: NamedMember; note: string }) {
   const { voyages } = useApp();
   const edit = useScheduleEdit();
+  const textScale = useTextScale();
   const { id, label: name } = member;
   const offRotas = voyage.skipperMode && member.role === 'skipper';
   const fixed = offRotas || voyage.status === 'finished';
@@ -26,7 +31,11 @@ export function CrewRow({ voyage, member, note }: { voyage: Voyage; member: Name
 
   return (
     <Card edge={isMe ? 'accent' : 'outline'} style={styles.card}>
-      <Touchable aria-label={t('crew.editNamed', { name })} onPress={open} style={styles.person}>
+      <Touchable
+        aria-label={t('crew.editNamed', { name })}
+        onPress={open}
+        style={[styles.person, { flexBasis: NAME_DP * textScale }]}
+      >
         <MemberLine member={member} note={note} />
       </Touchable>
       <Row gap="xs">
@@ -68,5 +77,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
     padding: space.sm,
   },
-  person: { flexGrow: 1, minWidth: 110, maxWidth: '100%', justifyContent: 'center' },
+  person: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center' },
 });

@@ -5,19 +5,19 @@ import { watchkeepers } from '../../lib/schedule/eligibility';
 import { Banner } from '../../ui/Banner';
 import { Empty } from '../../ui/Empty';
 import { useScheduleEdit } from '../schedule/useScheduleEdit';
-import { useStartVoyage } from './useStartVoyage';
+import { StartButton } from './StartButton';
 
 /** The next step for a voyage that has not been started. */
 export function BeforeDeparture() {
   const record = useVoyage();
   const routes = useRoutes();
   const edit = useScheduleEdit();
-  const start = useStartVoyage();
 
   if (record.plan.generated) {
-    const action = { label: t('voyage.start.button'), icon: 'sailing', look: 'primary', onPress: start } as const;
     return (
-      <Banner tone="info" title={t('voyage.start.notYet')} text={t('voyage.start.notYetHint')} actions={[action]} />
+      <Banner tone="info" title={t('voyage.start.notYet')} text={t('voyage.start.notYetHint')}>
+        <StartButton />
+      </Banner>
     );
   }
   if (watchkeepers(record).length < 2) {

@@ -3,28 +3,24 @@ import { StyleSheet } from 'react-native';
 import { useRoutes } from '../../hooks/routes';
 import { useApp } from '../../hooks/useApp';
 import { usePreference } from '../../hooks/usePreference';
-import { useVoyage } from '../../hooks/useVoyage';
+import { useActiveVoyageId, useVoyage } from '../../hooks/useVoyage';
 import { t } from '../../i18n/translate';
 import { space } from '../../theme/metrics';
-import { askYesNo } from '../../ui/ask';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { MenuRow } from '../../ui/MenuRow';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { useScheduleEdit } from '../schedule/useScheduleEdit';
+import { PauseRow } from '../status/AlertPause';
 import { ExportRow } from '../transfer/ExportRow';
+import { useEndVoyage } from './useEndVoyage';
 
 export function VoyageMenu() {
   const { settings } = useApp();
   const { id, status } = useVoyage().voyage;
   const routes = useRoutes();
-  const edit = useScheduleEdit();
+  const end = useEndVoyage();
+  const followed = useActiveVoyageId() === id;
   const keepScreenOn = usePreference('keepScreenOn');
-
-  async function end() {
-    const question = { title: t('voyage.endTitle'), text: t('voyage.endHint'), yes: t('voyage.end'), danger: true };
-    if (await askYesNo(question)) await edit(id, { kind: 'end' });
-  }
 
   return (
     <>
@@ -36,6 +32,7 @@ export function VoyageMenu() {
             onChange={(on) => settings.patch({ keepScreenOn: on })}
           />
         )}
+        {followed && <PauseRow />}
         <MenuRow icon="edit" label={t('voyage.edit')} onPress={() => routes.navigate('Editor', { voyageId: id })} />
         <ExportRow />
         <MenuRow

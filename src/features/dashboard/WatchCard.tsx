@@ -23,7 +23,7 @@ export function WatchCard({ slot, now }: { slot: WatchSlot; now: number }) {
         <Txt face="overline" color={onDeck ? 'good' : 'quiet'}>
           {t(onDeck ? 'watch.onWatch' : 'watch.next')}
         </Txt>
-        <Txt face="strong">{spanText(slot, timeZone)}</Txt>
+        <Txt face="figures">{spanText(slot, timeZone)}</Txt>
       </Row>
       {membersOf(crew, slot.memberIds).map((member) => (
         <MemberLine

@@ -1,4 +1,4 @@
-import { useMemo, useReducer } from 'react';
+import { useMemo, useReducer, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
@@ -19,8 +19,8 @@ import { Txt } from '../../ui/Txt';
 import { Countdown } from './Countdown';
 import { WatchCard } from './WatchCard';
 
-/** The countdown, who is on deck, who comes next, and the day's other duties. */
-export function WatchNow() {
+/** The countdown, what bears on it, who is on deck, who comes next, and the day's other duties. */
+export function WatchNow({ notices }: { notices: ReactNode }) {
   const record = useVoyage();
   const timeZone = usePhoneZone();
   const [reached, onReached] = useReducer((count: number) => count + 1, 0);
@@ -55,6 +55,7 @@ export function WatchNow() {
           </Txt>
         </Card>
       )}
+      {notices}
       {current && <WatchCard slot={current} now={now} />}
       {next && <WatchCard slot={next} now={now} />}
       {duties ? (

@@ -29,13 +29,14 @@ export function useStartVoyage() {
     const other = voyages.active()?.voyage;
     if (other) {
       const text = t('voyage.start.otherHint', { name: other.name });
-      if (!(await askYesNo({ title: t('voyage.start.other'), text, yes: t('voyage.start.endOther') }))) return;
+      if (!(await askYesNo({ title: t('voyage.start.other'), text, yes: t('voyage.start.endOther') }))) return false;
     }
     const departNow = await askAboutDeparture();
-    if (departNow === undefined) return;
+    if (departNow === undefined) return false;
     // The other voyage ends only once this one has started, so that a refusal changes nothing.
-    if (!(await edit(voyage.id, { kind: 'start', departNow }))) return;
+    if (!(await edit(voyage.id, { kind: 'start', departNow }))) return false;
     if (other) await voyages.edit(other.id, { kind: 'end' });
     lifecycle.spawn(alerts.askPermission().finally(askToLog));
+    return true;
   };
 }

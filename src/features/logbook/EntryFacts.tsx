@@ -29,7 +29,7 @@ export function EntryFacts({ entry, leg }: LogLine) {
     <Column gap="none">
       {entry.position ? (
         <Row wrap gap="none">
-          <Txt face="strong" style={[styles.figures, styles.spaced]}>
+          <Txt face="figures" style={styles.spaced}>
             {formatPosition(entry.position)}
           </Txt>
           <Caption>{provenance}</Caption>
@@ -51,4 +51,4 @@ export function EntryFacts({ entry, leg }: LogLine) {
   );
 }
 
-const styles = StyleSheet.create({ spaced: { paddingRight: space.md }, figures: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ spaced: { paddingRight: space.md } });

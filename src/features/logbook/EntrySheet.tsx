@@ -70,7 +70,9 @@ function EntrySheet({ voyageId, line, close }: Props) {
         <Column gap="xs">
           <Txt face="heading">{momentText(line.entry.at, timeZone)}</Txt>
           <EntryFacts {...line} />
-          {automatic && <Caption>{t('logbook.form.automatic')}</Caption>}
+          {automatic && (
+            <Caption>{t(automatic.position ? 'logbook.form.automatic' : 'logbook.form.automaticNoFix')}</Caption>
+          )}
         </Column>
       )}
       <TextField

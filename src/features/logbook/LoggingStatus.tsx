@@ -1,36 +1,45 @@
-import { useStore } from 'zustand';
-
+import { useRoutes } from '../../hooks/routes';
 import { useApp } from '../../hooks/useApp';
-import { useNow } from '../../hooks/useNow';
 import { usePreference } from '../../hooks/usePreference';
-import { useVoyage } from '../../hooks/useVoyage';
 import { factsText } from '../../i18n/listWords';
 import { provenanceText } from '../../i18n/logbookWords';
 import { durationText } from '../../i18n/timeWords';
 import { t } from '../../i18n/translate';
 import { positionOf } from '../../lib/log/bestFix';
-import { loggingHealth } from '../../lib/log/health';
 import { MINUTE_MS } from '../../lib/time/spans';
 import { Banner } from '../../ui/Banner';
+import { Notice } from '../../ui/Notice';
+import { useLoggingHealth } from './useLoggingHealth';
 
 function lastFixText(ageMs: number | null): string {
   if (ageMs === null) return t('logbook.status.noFix');
   return ageMs < MINUTE_MS ? t('logbook.status.lastFixNow') : t('logbook.status.lastFix', { age: durationText(ageMs) });
 }
 
-/** Whether the active voyage is logged with the phone locked, and the one button that mends it if not. */
-export function LoggingStatus() {
-  const { tracking, settings, services } = useApp();
-  const { voyage } = useVoyage();
-  const { access, task, lastFix } = useStore(tracking.state);
-  const backgroundTracking = usePreference('backgroundTracking');
-  const lengthUnit = usePreference('lengthUnit');
-  const now = useNow(MINUTE_MS, lastFix);
-  if (!access) return null;
+/** One row for the top of the dashboard, while positions are being lost. The logbook has the button that mends it. */
+export function LoggingFault() {
+  const routes = useRoutes();
+  const logging = useLoggingHealth();
+  if (!logging?.atFault) return null;
+  return (
+    <Notice
+      tone="caution"
+      icon="gps-off"
+      label={t(`logbook.status.${logging.health}`)}
+      hint={t('logbook.status.faultHint')}
+      onPress={() => routes.navigate('Logbook')}
+    />
+  );
+}
 
-  const { worksLocked } = services.locator;
-  const silentMs = now - Math.max(lastFix?.at ?? 0, voyage.startedAt ?? 0);
-  const health = loggingHealth({ access, backgroundTracking, taskFailed: task === 'failed', worksLocked, silentMs });
+/** Whether the active voyage is logged with the phone locked, and the one button that mends it if not. */
+export function LoggingStatus({ unlessAtFault }: { unlessAtFault?: boolean }) {
+  const { tracking, settings, services } = useApp();
+  const lengthUnit = usePreference('lengthUnit');
+  const logging = useLoggingHealth();
+  if (!logging || (unlessAtFault && logging.atFault)) return null;
+
+  const { health, atFault, access, lastFix, now } = logging;
   const title = t(`logbook.status.${health}`);
   const age = factsText(
     lastFixText(lastFix && now - lastFix.at),
@@ -42,7 +51,7 @@ export function LoggingStatus() {
 
   const text = `${t(`logbook.status.${health}Text`)} ${age}.`;
   // A page cannot open the browser's settings, so a button would do nothing.
-  if (!worksLocked && access.foreground === 'refused') {
+  if (!services.locator.worksLocked && access.foreground === 'refused') {
     return <Banner tone="caution" title={title} text={`${text} ${t('logbook.status.notAllowedBrowser')}`} />;
   }
   const mend = {
@@ -56,7 +65,7 @@ export function LoggingStatus() {
   }[health];
   return (
     <Banner
-      tone={health === 'whileInUse' || health === 'foregroundOnly' ? 'info' : 'caution'}
+      tone={atFault ? 'caution' : 'info'}
       title={title}
       text={text}
       actions={[{ label: t(`logbook.status.${health}Action`), onPress: mend }]}

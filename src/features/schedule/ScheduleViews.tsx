@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useVoyage } from '../../hooks/useVoyage';
 import { t } from '../../i18n/translate';
 import type { IsoDate } from '../../lib/time/zone';
+import { space } from '../../theme/metrics';
 import { Choices } from '../../ui/Choices';
 import { Column, Row } from '../../ui/Layout';
 import { useIsWide } from '../../ui/Panes';
+import { StartButton } from '../dashboard/StartButton';
 import { FairnessTable } from './fairness/FairnessTable';
 import { VoyageGrid } from './grid/VoyageGrid';
 import { HistoryList } from './history/HistoryList';
@@ -51,6 +53,7 @@ export function ScheduleViews() {
         )}
       </Row>
       {view !== 'history' && <UndoStrip />}
+      {view === 'list' && <Start />}
     </Column>
   );
 }
@@ -61,4 +64,13 @@ function Warnings() {
   return <WarningStrip record={record} warnings={useWarnings(record)} />;
 }
 
-const styles = StyleSheet.create({ panes: { alignItems: 'stretch' } });
+function Start() {
+  if (useVoyage().voyage.status !== 'draft') return null;
+  return (
+    <Column style={styles.start}>
+      <StartButton />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, start: { paddingBottom: space.sm } });

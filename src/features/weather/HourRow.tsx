@@ -64,7 +64,7 @@ export const HourRow = memo(function HourRow({ hour, first }: { hour: ForecastHo
         testID="forecast-hour"
         style={[styles.row, look]}
       >
-        <Txt face="strong" color="quiet">
+        <Txt face="figures" color="quiet">
           {clockText(time, timeZone)}
         </Txt>
         <Row gap="xs" style={styles.direction}>
@@ -72,7 +72,7 @@ export const HourRow = memo(function HourRow({ hour, first }: { hour: ForecastHo
           <Txt face="caption">{dirDeg === null ? UNKNOWN : windFromText(dirDeg)}</Txt>
         </Row>
         {stormy && <Icon name="storm" color="danger" size={18} />}
-        <Txt face="strong" color={stormy ? 'danger' : 'text'}>{`${speed(windKn)} / ${speed(gustKn)}`}</Txt>
+        <Txt face="figures" color={stormy ? 'danger' : 'text'}>{`${speed(windKn)} / ${speed(gustKn)}`}</Txt>
         <Caption style={styles.pressure}>{pressure ?? UNKNOWN}</Caption>
       </Row>
     </View>

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { useRoutes } from '../../hooks/routes';
-import { usePhoneZone } from '../../hooks/usePhoneZone';
 import { usePreference } from '../../hooks/usePreference';
 import { factsText } from '../../i18n/listWords';
 import { t } from '../../i18n/translate';
-import { originText, outlookText, windText } from '../../i18n/weatherWords';
+import { originText, windText } from '../../i18n/weatherWords';
 import { Caption } from '../../ui/Caption';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -18,7 +17,6 @@ import { useWeather } from './useWeather';
 export function WeatherSummary() {
   const routes = useRoutes();
   const unit = usePreference('speedUnit');
-  const timeZone = usePhoneZone();
   const { forecast, boat, now, current, outlook, busy, problem } = useWeather();
   const warning = outlook.state === 'warning';
   const without = t(busy ? 'weather.fetching' : forecast ? 'weather.runOut' : 'weather.none');
@@ -35,8 +33,8 @@ export function WeatherSummary() {
       <Row gap="md">
         <Column gap="xs" grow>
           <Txt face="strong">{current ? windText(current, unit) : without}</Txt>
-          {warning && <Txt color="danger">{outlookText(outlook, unit, now, timeZone)}</Txt>}
-          {facts ? <Caption>{factsText(facts, forecast && 'Open-Meteo.com')}</Caption> : null}
+          <Caption>{facts}</Caption>
+          {forecast && <Caption>Open-Meteo.com</Caption>}
         </Column>
         <Icon name="chevron-right" color="quiet" />
       </Row>

@@ -52,6 +52,8 @@ export const logbookDe: typeof logbookEn = {
     position: 'Position',
     positionHint: 'Leer lassen für die Position des Boots zu dieser Zeit, oder eintippen: 54 20,2N 10 11,1E',
     automatic: 'Zeit und Position wurden automatisch erfasst und lassen sich nicht ändern.',
+    automaticNoFix:
+      'Das Handy hatte damals keine Position. Eine vom Plotter kannst du in einem neuen Eintrag mit dieser Zeit nachtragen.',
     deleteTitle: 'Diesen Eintrag löschen?',
     deleteText: 'Das lässt sich nicht rückgängig machen.',
     saved: 'Im Logbuch gespeichert',
@@ -75,6 +77,7 @@ export const logbookDe: typeof logbookEn = {
     lastFix: 'Letzte Position vor %{age}',
     lastFixNow: 'Letzte Position gerade eben',
     noFix: 'Noch keine Position',
+    faultHint: 'Dem Logbuch fehlen Positionen',
     switchedOff: 'Die Ortung ist ausgeschaltet',
     switchedOffText: 'Wachwechsel werden ohne Position eingetragen.',
     switchedOffAction: 'Ortung einschalten',

@@ -12,8 +12,8 @@ export const voyageDe: typeof voyageEn = {
   anchorWatch: 'Ankerwache',
   from: 'ab %{date}',
   crewCount: {
-    one: '1 an Bord',
-    other: '%{count} an Bord',
+    one: '1\u00a0an\u00a0Bord',
+    other: '%{count}\u00a0an\u00a0Bord',
   },
   deleteNamed: '%{name} löschen',
   deleteTitle: '„%{name}“ löschen?',
@@ -34,6 +34,8 @@ export const voyageDe: typeof voyageEn = {
   endTitle: 'Diesen Törn beenden?',
   endHint:
     'Weckrufe und Logbuch stoppen, und der Törn lässt sich nicht wieder starten. Der bisherige Wachplan und das Logbuch bleiben erhalten.',
+  overdue: 'Angekommen?',
+  overdueHint: 'Geplantes Ende war %{time}. Wachen, Weckrufe und Logbuch laufen weiter, bis du den Törn beendest.',
   ended: 'Törn beendet',
   endedHint: 'Er endete am %{time}. Wachplan und Logbuch bleiben erhalten.',
   status: {
@@ -63,7 +65,7 @@ export const voyageDe: typeof voyageEn = {
   },
   editor: {
     name: 'Name des Törns',
-    nameExample: 'Kiel nach Bergen',
+    nameExample: 'z.\u00a0B. Kiel nach Bergen',
     vessel: 'Schiff (optional)',
     departure: 'Abfahrt',
     hasEnd: 'Geplantes Ende',

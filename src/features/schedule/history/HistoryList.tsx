@@ -55,7 +55,7 @@ export function HistoryList() {
               <DayHeading date={date} today={today} first={!newer && !last} />
             )}
             <Row gap="md" style={styles.entry} testID="history-row">
-              <Txt face="strong" style={styles.time}>
+              <Txt face="figures" style={styles.time}>
                 {clockText(entry.at, timeZone)}
               </Txt>
               <Txt>{changeText(entry, record.crew, timeZone)}</Txt>

@@ -51,7 +51,7 @@ export const WatchRow = memo(function WatchRow({ record, slot, timeZone, current
     <Touchable onPress={() => onPress(slot)} style={[styles.row, look, current && styles.current]} {...rest}>
       {mine && <View style={[styles.mark, { backgroundColor: colors.accent }]} />}
       <Column gap="none" style={styles.when}>
-        <Txt face="strong">{spanText(slot, timeZone)}</Txt>
+        <Txt face="figures">{spanText(slot, timeZone)}</Txt>
         <Row gap="xs">
           <Caption>
             {factsText(dateText(dateIn(timeZone, slot.startAt), 'shortWeekday'), hoursText(lengthMs(slot)))}
