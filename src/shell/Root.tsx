@@ -17,7 +17,8 @@ export function Root({ app }: { app: App }) {
   return (
     <AppScope value={app}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Themed>
+        {/* Made anew once the settings are read, so that no screen is ever drawn in the default theme first. */}
+        <Themed key={String(ready)}>
           {/* The alarm is outside the boundary, so that it still shows when a screen has crashed. */}
           {ready && (
             <AnchorAlarmLayer>

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { usePreference } from '../hooks/usePreference';
@@ -7,10 +7,11 @@ import { palettes } from '../theme/palettes';
 import { ThemeScope, type Theme } from '../theme/theme';
 import { paintWindow } from './paintWindow';
 
+/** A change of theme redraws everything, so it is done in slices. */
 export function Themed({ children }: { children: ReactNode }) {
   const choice = usePreference('theme');
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const name = choice === 'system' ? system : choice;
+  const name = useDeferredValue(choice === 'system' ? system : choice);
   const theme = useMemo<Theme>(() => ({ name, colors: palettes[name] }), [name]);
   useEffect(() => paintWindow(theme), [theme]);
   return (

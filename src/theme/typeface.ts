@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { textMetrics } from './textMetrics';
 
@@ -10,7 +10,7 @@ export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, I
 
 /** `maxScale` caps the user's text size for type that is large already. */
 function face(font: keyof typeof fontFiles, size: number, line: number, maxScale: number, more?: TextStyle) {
-  return { maxScale, style: { ...textMetrics(font, size, line, maxScale), ...more } };
+  return { maxScale, ...StyleSheet.create({ style: { ...textMetrics(font, size, line, maxScale), ...more } }) };
 }
 
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };

@@ -12,6 +12,7 @@ export function CardList<Item>({ renderItem, ...list }: FlatListProps<Item>) {
       numColumns={columns}
       columnWrapperStyle={columns > 1 ? styles.pair : undefined}
       contentContainerStyle={styles.list}
+      maxToRenderPerBatch={2}
       windowSize={5}
       renderItem={(info) => <View style={columns > 1 && styles.half}>{renderItem?.(info)}</View>}
       {...list}

@@ -7,6 +7,7 @@ import { t } from '../i18n/translate';
 import { space, TOUCH_DP, widthDp } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Caption } from './Caption';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
@@ -48,20 +49,22 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
         </Column>
         {actions}
       </Row>
-      {scroll ? (
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <Column grow style={styles.column}>
-          {children}
-        </Column>
-      )}
-      {footer ? <Column style={[styles.column, styles.footer]}>{footer}</Column> : null}
+      <Deferred>
+        {scroll ? (
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Column grow style={styles.column}>
+            {children}
+          </Column>
+        )}
+        {footer ? <Column style={[styles.column, styles.footer]}>{footer}</Column> : null}
+      </Deferred>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { corner } from '../../theme/metrics';
@@ -12,11 +13,22 @@ type Props = {
   icons: [on: IconName, off: IconName];
   value: boolean;
   disabled?: boolean;
-  onChange: (value: boolean) => unknown;
+  onChange: (value: boolean) => Promise<unknown>;
 };
 
-export function DutyToggle({ caption, label, icons: [on, off], value, disabled, onChange }: Props) {
+export function DutyToggle({ caption, label, icons: [on, off], value: stored, disabled, onChange }: Props) {
   const { colors } = useTheme();
+  // Planning takes a while and the voyage is drawn after it. Until then the toggle shows what was asked for.
+  const [asked, setAsked] = useState<{ value: boolean }>();
+  const [answered, setAnswered] = useState(asked);
+  const value = useDeferredValue(answered) !== asked && asked ? asked.value : stored;
+
+  function flip() {
+    const wish = { value: !value };
+    setAsked(wish);
+    void onChange(wish.value).finally(() => setAnswered(wish));
+  }
+
   const ink = value ? 'accent' : 'quiet';
   return (
     <Touchable
@@ -24,7 +36,7 @@ export function DutyToggle({ caption, label, icons: [on, off], value, disabled, 
       aria-checked={value}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={flip}
       style={[styles.toggle, value && { backgroundColor: colors.accentFill }]}
     >
       <Icon name={value ? on : off} color={ink} size={22} />

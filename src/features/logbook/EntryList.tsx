@@ -82,6 +82,7 @@ export function EntryList({ until = Infinity, selectedId, onOpen, onShowNewest }
       ListFooterComponent={page?.more ? <Waiting /> : undefined}
       onEndReached={() => page?.more && setCount(rows.length + ENTRIES_A_PAGE)}
       initialNumToRender={6}
+      maxToRenderPerBatch={2}
       windowSize={5}
       tabIndex={0}
       contentContainerStyle={styles.content}

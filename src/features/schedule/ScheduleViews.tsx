@@ -6,6 +6,7 @@ import { t } from '../../i18n/translate';
 import type { IsoDate } from '../../lib/time/zone';
 import { space } from '../../theme/metrics';
 import { Choices } from '../../ui/Choices';
+import { Deferred } from '../../ui/Deferred';
 import { Column, Row } from '../../ui/Layout';
 import { useIsWide } from '../../ui/Panes';
 import { StartButton } from '../dashboard/StartButton';
@@ -41,10 +42,12 @@ export function ScheduleViews() {
       <Warnings />
       <Row grow gap="xl" style={styles.panes}>
         <Column grow>
-          {view === 'list' && <Timeline key={date} date={date} />}
-          {view === 'grid' && <VoyageGrid onOpenDay={openDay} />}
-          {view === 'fairness' && <FairnessTable />}
-          {view === 'history' && <HistoryList />}
+          <Deferred key={view}>
+            {view === 'list' && <Timeline key={date} date={date} />}
+            {view === 'grid' && <VoyageGrid onOpenDay={openDay} />}
+            {view === 'fairness' && <FairnessTable />}
+            {view === 'history' && <HistoryList />}
+          </Deferred>
         </Column>
         {wide && (view === 'list' || view === 'history') && (
           <Column grow>

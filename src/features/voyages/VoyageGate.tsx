@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 
 import { useRoutes } from '../../hooks/routes';
 import { useApp } from '../../hooks/useApp';
@@ -13,11 +13,13 @@ export function VoyageGate({ voyageId, children }: { voyageId: string; children:
   const { voyages } = useApp();
   const routes = useRoutes();
   const record = useVoyageById(voyageId);
+  // An edit redraws every tab that has been opened. In slices, that does not hold up the answer to the tap.
+  const drawn = useDeferredValue(record);
   const [failed, setFailed] = useState(false);
   const open = useCallback(() => voyages.open(voyageId).then((opened) => setFailed(!opened)), [voyages, voyageId]);
   useEffect(() => void open(), [open]);
 
-  if (record) return <VoyageScope value={record}>{children}</VoyageScope>;
+  if (record && drawn) return <VoyageScope value={drawn}>{children}</VoyageScope>;
   const retry = { label: t('common.retry'), onPress: open };
   return (
     <Page title={t('voyage.one')} backLabel={t('voyage.all')} onBack={() => routes.popTo('Voyages')}>

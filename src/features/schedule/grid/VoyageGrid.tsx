@@ -65,6 +65,8 @@ function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
         getItemLayout={(_, index) => ({ index, length: look.rowDp, offset: index * look.rowDp })}
         keyExtractor={(date) => date}
         initialScrollIndex={Math.min(opensAt, count - 1)}
+        initialNumToRender={2}
+        maxToRenderPerBatch={2}
         windowSize={3}
         renderItem={({ item: date }) => (
           <GridDay

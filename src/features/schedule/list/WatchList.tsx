@@ -76,7 +76,8 @@ export function WatchList(props: Props) {
       key={earlierAt}
       data={shown}
       keyExtractor={({ startAt }) => String(startAt)}
-      initialNumToRender={10}
+      initialNumToRender={8}
+      maxToRenderPerBatch={2}
       windowSize={5}
       onScroll={props.onScroll}
       ListHeaderComponent={header}
