@@ -108,3 +108,13 @@ test('a siren that a phone call has stopped starts again at full volume, and dis
   expect(hardware.player.playing).toBe(false);
   expect(centre.dismissed).toContain('anchor-battery');
 });
+
+test.each([
+  [0.8, false],
+  [0.3, true],
+])('plugged in but not charging at %s, asking for a charger is %s', async (batteryLevel, asked) => {
+  Object.assign(hardware, { batteryLevel, batteryState: 4 });
+  const app = coldStart();
+  await app.lifecycle.open();
+  expect(app.anchor.checks.state.getState().gaps.includes('charger')).toBe(asked);
+});
