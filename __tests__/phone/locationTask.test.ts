@@ -69,6 +69,19 @@ test('an error with no data still logs what is due', async () => {
   expect((await app.logbook.read(id)).log.entries).toHaveLength(2);
 });
 
+test('logging starts when location is switched on under the open app, and outlasts its being off', async () => {
+  gps.switchedOn = false;
+  const { app } = await startVoyage();
+  gps.switchedOn = true;
+  await local.clock.advanceTo(DEPARTURE + 30_000);
+  expect(gps.started.live).toBe(true);
+
+  gps.switchedOn = false;
+  await app.lifecycle.close();
+  await app.lifecycle.open();
+  expect(gps.started.live).toBe(true);
+});
+
 test('approximate location is granted but not precise', async () => {
   gps.foreground = { granted: true, [Platform.OS]: { accuracy: Platform.OS === 'ios' ? 'reduced' : 'coarse' } };
   expect(await coldStart().services.locator.access()).toMatchObject({ foreground: 'granted', precise: false });

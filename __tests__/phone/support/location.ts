@@ -9,19 +9,24 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: async () => mockGps.foreground,
   getBackgroundPermissionsAsync: async () => mockGps.background,
   requestBackgroundPermissionsAsync: async () => mockGps.background,
-  hasServicesEnabledAsync: async () => true,
+  hasServicesEnabledAsync: async () => mockGps.switchedOn,
   getCurrentPositionAsync: () => mockGps.position(),
   hasStartedLocationUpdatesAsync: async () => mockGps.started !== null,
-  startLocationUpdatesAsync: async (name, options) => void (mockGps.started = { name, options }),
+  // With location switched off, iOS refuses. Android registers a task that never gets a fix, even in place of a live one.
+  async startLocationUpdatesAsync(name, options) {
+    if (!mockGps.switchedOn && require('react-native').Platform.OS === 'ios') throw new Error('Location is disabled');
+    mockGps.started = { name, options, live: mockGps.switchedOn };
+  },
   stopLocationUpdatesAsync: async () => void (mockGps.started = null),
 }));
 
-/** `started` is the registered task. Set `foreground`, `background` and `position` to change the system's answers. */
+/** `started` is the registered task. Set the other fields to change the system's answers. */
 export const gps = mockGps;
 
 export function resetGps() {
   Object.assign(gps, {
     started: null,
+    switchedOn: true,
     foreground: { granted: true },
     background: { granted: true },
     position: () => Promise.reject(new Error('No fix')),

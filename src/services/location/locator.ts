@@ -66,7 +66,11 @@ export function createLocator(): Locator {
       const options = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
       return fixWithin(systemClock, timeoutMs, Location.getCurrentPositionAsync(options).then(fixFrom));
     },
-    startTask: (plan) => Location.startLocationUpdatesAsync(POSITION_TASK, taskOptions(plan)),
+    async startTask(plan) {
+      // Android would end the updates that it has, start none, and report success.
+      if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off');
+      await Location.startLocationUpdatesAsync(POSITION_TASK, taskOptions(plan));
+    },
     async stopTask() {
       if (await Location.hasStartedLocationUpdatesAsync(POSITION_TASK)) {
         await Location.stopLocationUpdatesAsync(POSITION_TASK);
