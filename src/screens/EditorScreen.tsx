@@ -8,11 +8,12 @@ import { Page } from '../ui/Page';
 import { Panes } from '../ui/Panes';
 
 export function EditorScreen({ route, navigation }: RouteProps<'Editor'>) {
-  const { setup, faults, stage, change, save } = useVoyageForm(route.params);
+  const { setup, faults, stage, tried, change, save } = useVoyageForm(route.params);
   return (
     <Page
       title={t(stage === 'new' ? 'voyage.create' : 'voyage.edit')}
       subtitle={stage === 'departed' ? t('voyage.editor.futureOnly') : undefined}
+      stage={Object.values(faults).some(Boolean) && tried ? 'refused' : 'editing'}
       onBack={navigation.goBack}
       footer={<Button label={t(stage === 'new' ? 'voyage.editor.saveNew' : 'common.save')} onPress={save} />}
     >

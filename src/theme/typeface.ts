@@ -31,6 +31,9 @@ export const faces = {
   caption: face('Inter_400Regular', 13, 18, 2),
   badge: face('Inter_700Bold', 12, 16, 2),
   overline: face('Inter_700Bold', 12, 16, 2, { textTransform: 'uppercase', letterSpacing: 0.6 }),
+  /** For bars that stay in view, which would otherwise leave no room for the list beside them. */
+  bar: face('Inter_600SemiBold', 15, 22, 1.25),
+  barCaption: face('Inter_400Regular', 13, 18, 1.25),
   /** For tab labels and grid cells, whose room cannot grow. */
   tiny: face('Inter_600SemiBold', 11, 14, 1.1),
   readout: face('Inter_800ExtraBold', 28, 34, 1.3, tabular),

@@ -9,6 +9,7 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
+import { useIsCramped } from './useIsCramped';
 
 const icons = { info: 'info', good: 'check-circle', caution: 'warning', danger: 'error', quiet: 'info' } as const;
 
@@ -26,12 +27,13 @@ type Props = {
 /** A status, as a tinted panel with an outline. */
 export function Banner({ tone, title, text, textFace, icon = icons[tone], actions = [], children }: Props) {
   const { ink, fill } = tones[tone];
+  const cramped = useIsCramped();
   const buttons = actions.filter((action) => !!action);
   return (
     <Card edge={tone === 'quiet' ? 'outline' : ink} fill={fill} style={styles.panel}>
-      <Row style={styles.top} role={tone === 'danger' ? 'alert' : undefined}>
+      <Row style={cramped ? styles.stacked : styles.top} role={tone === 'danger' ? 'alert' : undefined}>
         <Icon name={icon} color={ink} size={22} />
-        <Column gap="xs" grow>
+        <Column gap="xs" grow={!cramped}>
           {title ? (
             <Txt face="strong" color={ink}>
               {title}
@@ -52,4 +54,8 @@ export function Banner({ tone, title, text, textFace, icon = icons[tone], action
   );
 }
 
-const styles = StyleSheet.create({ panel: { padding: space.md }, top: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  panel: { padding: space.md },
+  top: { alignItems: 'flex-start' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+});

@@ -7,6 +7,7 @@ import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
+import { useIsCramped } from './useIsCramped';
 
 const looks = {
   primary: { fill: 'accent', edge: 'accent', ink: 'onAccent' },
@@ -27,6 +28,7 @@ export type ButtonProps = {
 
 export function Button({ label, onPress, look = 'primary', icon, disabled, grow }: ButtonProps) {
   const { colors } = useTheme();
+  const cramped = useIsCramped();
   const [busy, setBusy] = useState(false);
   const { fill, edge, ink } = looks[look];
 
@@ -44,12 +46,17 @@ export function Button({ label, onPress, look = 'primary', icon, disabled, grow 
       aria-busy={busy}
       disabled={disabled}
       onPress={press}
-      style={[styles.button, grow && styles.grow, { backgroundColor: colors[fill], borderColor: colors[edge] }]}
+      style={[
+        styles.button,
+        grow && styles.grow,
+        cramped && styles.slim,
+        { backgroundColor: colors[fill], borderColor: colors[edge] },
+      ]}
     >
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={ink} size={20} />
+        icon && !cramped && <Icon name={icon} color={ink} size={20} />
       )}
       <Txt face="button" color={ink} center>
         {label}
@@ -70,5 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     borderWidth: 1,
   },
+  slim: { paddingHorizontal: space.xs },
   grow: { flexGrow: 1 },
 });

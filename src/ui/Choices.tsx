@@ -21,7 +21,7 @@ export function Choices<Value extends string | number>(props: Props<Value>) {
   const { options, value, onChange, nameOf, bare, ...frame } = props;
   const { colors } = useTheme();
   const chips = (
-    <Row wrap role="radiogroup" aria-label={frame.label}>
+    <Row wrap gap={bare ? 'xs' : 'sm'} role="radiogroup" aria-label={frame.label}>
       {options.map((option) => {
         const chosen = option === value;
         const look = chosen
@@ -35,7 +35,7 @@ export function Choices<Value extends string | number>(props: Props<Value>) {
             onPress={() => onChange(option)}
             style={[styles.chip, bare && styles.shared, look]}
           >
-            <Txt face="strong" color={chosen ? 'onAccent' : 'text'} center>
+            <Txt face={bare ? 'bar' : 'strong'} color={chosen ? 'onAccent' : 'text'} center>
               {nameOf(option)}
             </Txt>
           </Touchable>
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.pill,
     borderWidth: 1,
   },
-  shared: { flexGrow: 1, paddingHorizontal: space.sm },
+  shared: { flexGrow: 1, paddingHorizontal: space.xs },
 });

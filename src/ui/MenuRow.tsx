@@ -5,10 +5,11 @@ import { space } from '../theme/metrics';
 import type { ColourName } from '../theme/palettes';
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
+import { useIsCramped } from './useIsCramped';
 
 type Props = {
   label: string;
@@ -22,16 +23,19 @@ type Props = {
 };
 
 export function MenuRow({ label, hint, icon, lead, badge, color, onPress }: Props) {
+  const cramped = useIsCramped();
+  const pill = badge ? <Pill label={badge} tone="info" /> : null;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {icon ? <Icon name={icon} color={color ?? 'accent'} /> : lead}
+      {!cramped && (icon ? <Icon name={icon} color={color ?? 'accent'} /> : lead)}
       <Column gap="none" grow>
         <Txt face="strong" color={color}>
           {label}
         </Txt>
         <Caption>{hint}</Caption>
+        {cramped && pill && <Row>{pill}</Row>}
       </Column>
-      {badge ? <Pill label={badge} tone="info" /> : null}
+      {!cramped && pill}
       <Icon name="chevron-right" color="quiet" />
     </Touchable>
   );

@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/translate';
 import { space, TOUCH_DP, widthDp } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { Caption } from './Caption';
 import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Txt } from './Txt';
+import { useIsCramped } from './useIsCramped';
 
 /** More letters than this would take a second line of the largest type. */
 const LONG_TITLE = 16;
@@ -35,6 +35,7 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const cramped = useIsCramped();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [stage]);
   return (
@@ -42,10 +43,19 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
       <Row gap="none" style={[styles.column, styles.header, onBack && styles.withBack]}>
         {onBack && <IconButton icon="arrow-back" label={backLabel ?? t('common.back')} onPress={onBack} />}
         <Column gap="none" grow>
-          <Txt face={title.length > LONG_TITLE ? 'longTitle' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
+          <Txt
+            face={cramped || title.length > LONG_TITLE ? 'longTitle' : 'title'}
+            role="heading"
+            aria-level={1}
+            numberOfLines={2}
+          >
             {title}
           </Txt>
-          <Caption numberOfLines={1}>{subtitle}</Caption>
+          {subtitle ? (
+            <Txt face="barCaption" color="quiet" numberOfLines={1}>
+              {subtitle}
+            </Txt>
+          ) : null}
         </Column>
         {actions}
       </Row>

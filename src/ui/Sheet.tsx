@@ -10,13 +10,14 @@ import { Column, Row } from './Layout';
 import { DismissScope } from './sheets';
 import { Txt } from './Txt';
 import { useBackKey } from './useBackKey';
+import { useIsCramped } from './useIsCramped';
 
 type Props = {
   title: string;
   subtitle?: string;
   /** Asked before the sheet is dismissed. Pass `confirmDiscard` while it holds typed text. */
   mayDismiss?: () => Promise<boolean>;
-  /** Buttons that stay in view. */
+  /** Buttons that stay in view, unless large text would then leave no room for the rest. */
   footer?: ReactNode;
   /** False for a child that scrolls itself, such as a long list. */
   scroll?: boolean;
@@ -28,6 +29,7 @@ export function Sheet({ title, subtitle, mayDismiss, footer, scroll = true, chil
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const floating = useWindowDimensions().width >= widthDp.medium;
+  const pinned = !(useIsCramped() && scroll);
   const dismiss = useContext(DismissScope);
   const leave = async () => (!mayDismiss || (await mayDismiss())) && dismiss();
   useBackKey(() => void leave());
@@ -48,6 +50,7 @@ export function Sheet({ title, subtitle, mayDismiss, footer, scroll = true, chil
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {intro}
             {children}
+            {!pinned && footer ? <Column gap="sm">{footer}</Column> : null}
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.shrink]}>
@@ -55,7 +58,7 @@ export function Sheet({ title, subtitle, mayDismiss, footer, scroll = true, chil
             {children}
           </View>
         )}
-        {footer ? (
+        {pinned && footer ? (
           <Column gap="sm" style={styles.footer}>
             {footer}
           </Column>

@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { TOUCH_DP } from '../theme/metrics';
+import { useTextScale } from '../theme/textMetrics';
 import { useTheme } from '../theme/theme';
 import { faces } from '../theme/typeface';
 import { inputBox } from './inputLook';
@@ -8,6 +9,7 @@ import { Labelled, type LabelProps } from './Labelled';
 
 export function TextField({ label, hint, error, ...input }: LabelProps & Omit<TextInputProps, 'style'>) {
   const { name, colors } = useTheme();
+  const textScale = useTextScale();
   return (
     <Labelled label={label} hint={hint} error={error}>
       <TextInput
@@ -20,7 +22,7 @@ export function TextField({ label, hint, error, ...input }: LabelProps & Omit<Te
           faces.input.style,
           inputBox(colors, !!error),
           { color: colors.text, outlineColor: colors.accent },
-          input.multiline && styles.tall,
+          input.multiline && [styles.tall, { minHeight: 2 * TOUCH_DP * textScale }],
         ]}
         {...input}
       />
@@ -28,4 +30,4 @@ export function TextField({ label, hint, error, ...input }: LabelProps & Omit<Te
   );
 }
 
-const styles = StyleSheet.create({ tall: { minHeight: 2 * TOUCH_DP, verticalAlign: 'top' } });
+const styles = StyleSheet.create({ tall: { verticalAlign: 'top' } });

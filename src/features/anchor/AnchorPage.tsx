@@ -52,28 +52,14 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
     );
   }
 
-  const footer = !watch && (
-    <>
-      {dropping && <Banner tone="info" icon="gps-not-fixed" text={t('anchor.dropping')} />}
-      {trouble && (
-        <Banner
-          tone="danger"
-          text={t(`anchor.refused.${trouble}`)}
-          actions={[
-            trouble !== 'noFix' && {
-              label: t(`anchor.checks.${trouble}.mend`),
-              onPress: () => mend(trouble),
-            },
-          ]}
-        />
-      )}
-      {anchorage ? (
-        <Button key="start" icon="play-arrow" label={t('anchor.start')} onPress={start} />
-      ) : (
-        <Button key="drop" icon="anchor" label={t('anchor.drop')} onPress={drop} />
-      )}
-    </>
-  );
+  const footer =
+    !watch &&
+    (anchorage ? (
+      <Button key="start" icon="play-arrow" label={t('anchor.start')} onPress={start} />
+    ) : (
+      <Button key="drop" icon="anchor" label={t('anchor.drop')} onPress={drop} />
+    ));
+  const stage = watch ? 'watching' : (trouble ?? (dropping ? 'dropping' : anchorage ? 'dropped' : 'idle'));
 
   const picture = anchorage ? (
     <>
@@ -110,12 +96,15 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
   );
 
   return (
-    <Frame
-      title={t('anchor.title')}
-      footer={footer}
-      stage={watch ? 'watching' : anchorage ? 'dropped' : 'idle'}
-      {...rest}
-    >
+    <Frame title={t('anchor.title')} footer={footer} stage={stage} {...rest}>
+      {dropping && <Banner tone="info" icon="gps-not-fixed" text={t('anchor.dropping')} />}
+      {trouble && !watch && (
+        <Banner
+          tone="danger"
+          text={t(`anchor.refused.${trouble}`)}
+          actions={[trouble !== 'noFix' && { label: t(`anchor.checks.${trouble}.mend`), onPress: () => mend(trouble) }]}
+        />
+      )}
       <Panes first={picture} second={controls} />
     </Frame>
   );

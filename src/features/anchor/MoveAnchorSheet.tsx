@@ -6,6 +6,7 @@ import { isOutside } from '../../lib/anchor/evidence';
 import { RADIUS_M } from '../../lib/anchor/radius';
 import type { Circle } from '../../lib/anchor/watch';
 import { bearingDeg, displaced, type Fix, metresBetween, type Position } from '../../lib/geo/position';
+import { useTextScale } from '../../theme/textMetrics';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Layout';
@@ -14,12 +15,15 @@ import { TextField } from '../../ui/TextField';
 import { Radar } from './Radar';
 import { useLengthField, useNumberField } from './useNumberField';
 
+const FIELD_DP = 130;
+
 /** The boat is where it lay when the sheet opened, so that the anchor does not swing with it. */
 type Props = { circle: Circle; boat: Fix; onMove: (anchor: Position) => void };
 
 export function MoveAnchorSheet({ circle, boat, onMove }: Props) {
   const bearing = useNumberField(bearingDeg(boat, circle), 360);
   const distance = useLengthField(metresBetween(boat, circle), RADIUS_M.most);
+  const field = { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_DP * useTextScale() };
   const moved = useMemo(
     () =>
       bearing.number === null || distance.number === null
@@ -45,10 +49,10 @@ export function MoveAnchorSheet({ circle, boat, onMove }: Props) {
       }
     >
       <Row wrap gap="md" style={styles.fields}>
-        <Column style={styles.field}>
+        <Column style={field}>
           <TextField label={t('anchor.move.bearing')} {...bearing.input} />
         </Column>
-        <Column style={styles.field}>
+        <Column style={field}>
           <TextField label={t('anchor.move.distance', { unit: distance.unit })} {...distance.input} />
         </Column>
       </Row>
@@ -57,4 +61,4 @@ export function MoveAnchorSheet({ circle, boat, onMove }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' }, field: { flexGrow: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({ fields: { alignItems: 'flex-start' } });

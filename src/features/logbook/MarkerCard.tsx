@@ -9,7 +9,7 @@ import type { EntryMarker } from '../../lib/log/sketch';
 import { space } from '../../theme/metrics';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/Layout';
+import { Column, Row } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
 import { EntryFacts } from './EntryFacts';
 import { useLogReading } from './useLogReading';
@@ -32,27 +32,29 @@ export function MarkerCard({ voyageId, marker: { id, at }, earlier, later, onSel
   const line = lines?.find(({ entry }) => entry.id === id);
   return (
     <Card testID="marker-card" edge="accent" style={styles.card}>
-      <Row gap="none">
-        <IconButton
-          icon="chevron-left"
-          label={t('logbook.entry.earlier')}
-          disabled={!earlier}
-          onPress={() => onSelect(earlier)}
-        />
-        <Txt face="strong" center style={styles.time}>
-          {momentText(at, timeZone)}
-        </Txt>
-        <IconButton
-          icon="chevron-right"
-          label={t('logbook.entry.later')}
-          disabled={!later}
-          onPress={() => onSelect(later)}
-        />
-        <IconButton icon="list" label={t('logbook.entry.showInList')} onPress={onShowInList} />
-      </Row>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.facts}>
-        {line && <EntryFacts {...line} />}
-        {line?.entry.note ? <Txt>{line.entry.note}</Txt> : null}
+      <ScrollView tabIndex={0}>
+        <Row gap="none">
+          <IconButton
+            icon="chevron-left"
+            label={t('logbook.entry.earlier')}
+            disabled={!earlier}
+            onPress={() => onSelect(earlier)}
+          />
+          <Txt face="bar" center style={styles.time}>
+            {momentText(at, timeZone)}
+          </Txt>
+          <IconButton
+            icon="chevron-right"
+            label={t('logbook.entry.later')}
+            disabled={!later}
+            onPress={() => onSelect(later)}
+          />
+          <IconButton icon="list" label={t('logbook.entry.showInList')} onPress={onShowInList} />
+        </Row>
+        <Column gap="none" style={styles.facts}>
+          {line && <EntryFacts {...line} />}
+          {line?.entry.note ? <Txt>{line.entry.note}</Txt> : null}
+        </Column>
       </ScrollView>
     </Card>
   );

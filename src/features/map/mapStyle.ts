@@ -1,5 +1,6 @@
 import type {
   CircleLayerSpecification,
+  ExpressionSpecification,
   FillLayerSpecification,
   FilterSpecification,
   LineLayerSpecification,
@@ -20,6 +21,11 @@ export type SourceName = (typeof SOURCES)[number];
 export const SOURCE_TOLERANCE = 0.05;
 
 type OverlayLayer = CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification;
+
+type DotSize = number | ExpressionSpecification;
+
+/** Across an ocean the entries lie closer than their dots are wide, and would bury the route. */
+const shrinking = (size: number): DotSize => ['interpolate', ['linear'], ['zoom'], 2, size / 4, 5, size];
 
 /** Sea and land. It has no labels or icons, and so needs no glyphs or sprites. `coastUri` is null if the archive is missing. */
 export function baseStyle(colors: Palette, coastUri: string | null): StyleSpecification {
@@ -96,8 +102,8 @@ export function overlayLayers(colors: Palette): OverlayLayer[] {
     kind: ShapeKind,
     color: string,
     edge: string,
-    radius: number,
-    edgeWidth: number,
+    radius: DotSize,
+    edgeWidth: DotSize,
   ): OverlayLayer => ({
     ...of(source, kind, 'circle'),
     type: 'circle',
@@ -113,7 +119,7 @@ export function overlayLayers(colors: Palette): OverlayLayer[] {
     line('lines', 'gap', colors.quiet, 2, [2.5, 2]),
     line('lines', 'route', colors.accent, 3),
     line('lines', 'trail', colors.quiet, 1.2),
-    dot('markers', 'marker', colors.card, colors.accent, 3, 2),
+    dot('markers', 'marker', colors.card, colors.accent, shrinking(3), shrinking(2)),
     dot('markers', 'selected', colors.card, colors.text, 7, 3),
     fill('live', 'circle', colors.accent, 0.1),
     line('live', 'circle', colors.accent, 2),

@@ -63,6 +63,7 @@ export function useVoyageForm({ voyageId, nextLegOf }: RootRoutes['Editor']) {
   const departed = status === 'active' && initial.startAt <= openedAt;
   return {
     setup,
+    tried,
     faults: tried ? faults : { endAt: faults.endAt },
     stage: !status ? 'new' : status === 'finished' ? 'finished' : departed ? 'departed' : 'planned',
     change: (fields: Partial<VoyageSetup>) => setSetup((current) => ({ ...current, ...fields })),

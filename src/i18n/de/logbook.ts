@@ -53,7 +53,7 @@ export const logbookDe: typeof logbookEn = {
     positionHint: 'Leer lassen für die Position des Boots zu dieser Zeit, oder eintippen: 54 20,2N 10 11,1E',
     automatic: 'Zeit und Position wurden automatisch erfasst und lassen sich nicht ändern.',
     automaticNoFix:
-      'Das Handy hatte damals keine Position. Eine vom Plotter kannst du in einem neuen Eintrag mit dieser Zeit nachtragen.',
+      'Das Telefon hatte damals keine Position. Eine vom Plotter kannst du in einem neuen Eintrag mit dieser Zeit nachtragen.',
     deleteTitle: 'Diesen Eintrag löschen?',
     deleteText: 'Das lässt sich nicht rückgängig machen.',
     saved: 'Im Logbuch gespeichert',

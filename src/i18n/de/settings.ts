@@ -35,7 +35,7 @@ export const settingsDe: typeof settingsEn = {
     pdfHint: 'Crewliste und Wachplan, fertig fürs Schott.',
     files: 'Törn-Dateien',
     filesHint: 'Teile einen Törn mit den Telefonen der Crew und importiere ihre.',
-    modes: 'Skipper-Modus und Bootsmannswache',
+    modes: 'Skipper-Modus und Bootsmanns\u00adwache',
     modesHint: 'Ein wachfreier Skipper und ein Bootsmann für jeden Tag.',
     buy: 'Pro kaufen',
     restore: 'Kauf wiederherstellen',

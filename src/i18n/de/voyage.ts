@@ -85,7 +85,7 @@ export const voyageDe: typeof voyageEn = {
     shareNightsHint: 'Gleicht die Stunden zwischen 22 und 6 Uhr aus, durch neue Reihenfolge oder eine geteilte Wache.',
     skipperMode: 'Skipper-Modus',
     skipperModeHint: 'Der Skipper geht keine Wache und wird bei jedem Wechsel benachrichtigt.',
-    bosunMode: 'Bootsmannswache',
+    bosunMode: 'Bootsmanns\u00adwache',
     bosunModeHint: 'Jeden Tag führt ein Bootsmann von 8 bis 20 Uhr die Aufsicht.',
     futureOnly: 'Änderungen gelten ab der nächsten Wache',
     saveNew: 'Speichern und Crew eintragen',

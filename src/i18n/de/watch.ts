@@ -27,7 +27,7 @@ export const watchDe: typeof watchEn = {
   pause: {
     title: 'Weckrufe pausieren',
     hint: 'Für eine Nacht vor Anker oder im Hafen',
-    text: 'Dieses Handy weckt zu keiner Wache, die vorher beginnt. Wachplan, Logbuch und Ankeralarm laufen weiter.',
+    text: 'Dieses Telefon weckt zu keiner Wache, die vorher beginnt. Wachplan, Logbuch und Ankeralarm laufen weiter.',
     until: 'Bis %{time}',
     paused: 'Weckrufe pausiert bis %{time}',
     resume: 'Jetzt fortsetzen',

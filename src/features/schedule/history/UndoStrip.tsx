@@ -10,6 +10,7 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Txt } from '../../../ui/Txt';
+import { useIsCramped } from '../../../ui/useIsCramped';
 import { useUndo } from './useUndo';
 
 const OFFERED_MS = 2 * MINUTE_MS;
@@ -19,17 +20,19 @@ export function UndoStrip() {
   const record = useVoyage();
   const now = useNow(MINUTE_MS, record);
   const last = useUndo(record);
+  const cramped = useIsCramped();
   const newest = record.plan.history.at(-1);
   const [dismissed, setDismissed] = useState<typeof newest>();
   if (!last || !newest || newest === dismissed || now - last.step.at > OFFERED_MS) return null;
   // After an undo it goes away, so that a second tap cannot take back a second change.
   if (newest.change.kind !== last.step.change.kind || newest.change.kind === 'generated') return null;
+  const undo = { label: t('schedule.history.undo'), onPress: last.undo };
   return (
     <Card edge="accent" fill="accentFill" style={styles.strip} testID="undo-strip">
-      <Txt face="caption" role="status" numberOfLines={3} style={styles.text}>
+      <Txt face="barCaption" role="status" style={styles.text}>
         {last.text}
       </Txt>
-      <Button label={t('schedule.history.undo')} look="secondary" onPress={last.undo} />
+      {cramped ? <IconButton icon="undo" {...undo} /> : <Button look="secondary" {...undo} />}
       <IconButton icon="close" label={t('common.close')} color="quiet" onPress={() => setDismissed(newest)} />
     </Card>
   );

@@ -39,14 +39,10 @@ export function WarningStrip({ record, warnings }: { record: VoyageRecord; warni
     <Card edge={ink} fill={fill} onPress={showAll} style={styles.strip} testID="warning-strip">
       <Icon name={loud ? 'error' : 'warning'} color={ink} size={22} />
       <Column gap="none" grow>
-        <Txt face="strong" color={ink} numberOfLines={1}>
+        <Txt face="bar" color={ink}>
           {t(`schedule.headline.${first.code}`)}
         </Txt>
-        {detail ? (
-          <Txt face="caption" numberOfLines={1}>
-            {detail}
-          </Txt>
-        ) : null}
+        {detail ? <Txt face="barCaption">{detail}</Txt> : null}
       </Column>
       <Icon name="chevron-right" color={ink} />
     </Card>

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+import { widthDp } from '../theme/metrics';
+import { useTextScale } from '../theme/textMetrics';
+
+/** Large text on a narrow screen. Whatever only decorates then gives its room to the words. */
+export function useIsCramped(): boolean {
+  return useWindowDimensions().width / useTextScale() < widthDp.cramped;
+}
