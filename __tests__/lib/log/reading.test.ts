@@ -6,7 +6,7 @@ import { csvOf } from '../../../src/lib/log/csv';
 import { logDays } from '../../../src/lib/log/days';
 import { blankEntry } from '../../../src/lib/log/entry';
 import { gpxOf } from '../../../src/lib/log/gpx';
-import { mergeLogs } from '../../../src/lib/log/merge';
+import { mergeEntries, mergeTracks } from '../../../src/lib/log/merge';
 import { drawingOf, sketchOf } from '../../../src/lib/log/sketch';
 import { tallyOf, totalsOf } from '../../../src/lib/log/totals';
 import { fixAt, milesOf, minutes, sail, T0, trackOf } from './sailing';
@@ -63,21 +63,21 @@ describe('merging', () => {
   const fixes = sail([[90, 6, 120]]);
 
   test('keeps one entry for each watch, the position and both notes', () => {
-    const ours = { entries: [{ ...blankEntry('watchChange', T0), note: 'Reefed' }], track: [] };
-    const theirs = { entries: [entryAt(fixes[0], { note: 'Dolphins' }), blankEntry('manual', T0, 'a')], track: [] };
-    const merged = mergeLogs(ours, theirs);
-    expect(merged.entries).toEqual([theirs.entries[1], entryAt(fixes[0], { note: 'Reefed\nDolphins' })]);
-    expect(mergeLogs(merged, theirs)).toEqual(merged);
+    const ours = [{ ...blankEntry('watchChange', T0), note: 'Reefed' }];
+    const theirs = [entryAt(fixes[0], { note: 'Dolphins' }), blankEntry('manual', T0, 'a')];
+    const merged = mergeEntries(ours, theirs);
+    expect(merged).toEqual([theirs[1], entryAt(fixes[0], { note: 'Reefed\nDolphins' })]);
+    expect(mergeEntries(merged, theirs)).toEqual(merged);
   });
 
   test("keeps both phones' tracks and counts each mile once", () => {
     const ours = trackOf(fixes.slice(0, 40));
     const other = sail([[90, 6, 120]], { everyS: 60 }).filter((_, index) => index % 2 && index > 30);
     const theirs = trackOf(other.map((fix) => ({ ...fix, ...displaced(fix, 0, 6) })));
-    const { track } = mergeLogs({ entries: [], track: ours }, { entries: [], track: theirs });
+    const track = mergeTracks(ours, theirs);
     expect(track).toHaveLength(ours.length + theirs.length);
     expect(milesOf(track)).toBeCloseTo(11.9, 1);
-    expect(mergeLogs({ entries: [], track }, { entries: [], track: theirs }).track).toEqual(track);
+    expect(mergeTracks(track, theirs)).toEqual(track);
   });
 });
 

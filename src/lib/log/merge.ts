@@ -1,6 +1,5 @@
 import { metresBetween } from '../geo/position';
 import { inLogOrder, type LogEntry } from './entry';
-import type { Log } from './log';
 import { canSail, trackPoint, type TrackPoint } from './track';
 
 function bothNotes(ours: string | null, theirs: string | null): string | null {
@@ -14,6 +13,7 @@ function oneEntry(ours: LogEntry, theirs: LogEntry): LogEntry {
   return { ...winner, wind: winner.wind ?? other.wind, note: bothNotes(ours.note, theirs.note) };
 }
 
+/** Loses nothing: one entry for each watch, the one with a position, and both sides' notes. */
 export function mergeEntries(ours: readonly LogEntry[], theirs: readonly LogEntry[]): LogEntry[] {
   const merged = new Map<string, LogEntry>();
   for (const entry of [...ours, ...theirs]) {
@@ -43,9 +43,4 @@ export function mergeTracks(ours: readonly TrackPoint[], theirs: readonly TrackP
     const counts = point.runM > 0 || afterAt === undefined;
     return trackPoint(point, counts && canSail(before, point, 100) ? metresBetween(before, point) : 0);
   });
-}
-
-/** Loses nothing: one entry for each watch, the one with a position, and both sides' notes and track. */
-export function mergeLogs(ours: Log, theirs: Log): Log {
-  return { entries: mergeEntries(ours.entries, theirs.entries), track: mergeTracks(ours.track, theirs.track) };
 }
