@@ -19,6 +19,7 @@ import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/Layout';
 import { Pill } from '../../../ui/Pill';
 import { Txt } from '../../../ui/Txt';
+import { useIsCramped } from '../../../ui/useIsCramped';
 import { Note } from '../Note';
 
 type Props = { record: VoyageRecord; row: FairnessRow; most: BarScale; advice?: RestAdvice };
@@ -27,6 +28,7 @@ const shareOf = (value: number, most: number) => (most === 0 ? 0 : value / most)
 
 export function FairnessCard({ record, row, most, advice }: Props) {
   const timeZone = usePhoneZone();
+  const cramped = useIsCramped();
   const member = labelCrew(record.crew).get(row.memberId)!;
   const { stoodMs, plannedMs, nightMs, galleyDays, bosunDays, shortestRestMs } = row;
   const figures = [
@@ -43,9 +45,9 @@ export function FairnessCard({ record, row, most, advice }: Props) {
 
   return (
     <Card testID="fairness-row" style={styles.card}>
-      <Row>
-        <Avatar member={member} />
-        <Column gap="none" grow>
+      <Row style={cramped && styles.stacked}>
+        {!cramped && <Avatar member={member} />}
+        <Column gap="none" grow={!cramped}>
           <Row wrap style={styles.name}>
             <Txt face="button">{member.label}</Txt>
             {member.id === record.voyage.meMemberId && <Pill label={t('watch.you')} tone="info" icon="star" />}
@@ -88,6 +90,7 @@ export function FairnessCard({ record, row, most, advice }: Props) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm, marginBottom: space.sm },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   name: { rowGap: 0 },
   figure: { flexGrow: 1, minWidth: 52, maxWidth: '100%' },
 });

@@ -1,0 +1,58 @@
+import { SPOT } from '../../../__tests__/support/anchorage';
+import { addVoyage } from '../../../__tests__/support/voyages';
+import { displaced } from '../../../src/lib/geo/position';
+import { launch } from '../../support/app';
+import { force } from '../steps';
+
+export async function anchor(page, { newPhone, stop, tap, tab, peek, close, shown, inSheet }) {
+  function lie(metresEast, accuracy = 5) {
+    const { lat, lon } = displaced(SPOT, 90, metresEast);
+    return page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+  }
+  // Notifications are left out, so that a check fails.
+  await page.context().clearPermissions();
+  const phone = await newPhone();
+  await addVoyage(phone);
+  await launch(page, { phone });
+  await tab('Anchor');
+  await tap('anchor.drop');
+  await shown('anchor.refused.location');
+  await stop('refused');
+  await page.context().grantPermissions(['geolocation']);
+  await lie(0);
+  await tap('anchor.checks.location.mend');
+  await tap('anchor.drop');
+  await page.locator('canvas').waitFor();
+  await stop('dropped');
+  await peek('suggest', 'anchor.radius.suggest');
+  await peek('move', 'anchor.move.title');
+  await tap('anchor.start');
+  await shown('anchor.startAnyway');
+  const gaps = ['signals', 'notifications', 'always', 'task', 'exactAlarms', 'restricted', 'charger'];
+  await force(page, 'anchor.checks', { gaps });
+  await inSheet('checks');
+  await tap('anchor.startAnyway');
+  await shown('anchor.stop');
+  await stop('holding');
+  await tap('anchor.stop');
+  await inSheet('stop');
+  await close();
+
+  await lie(0, 900);
+  await page.clock.fastForward(125_000);
+  await shown('anchor.alarm.dismiss');
+  await stop('no-gps');
+  await tap('anchor.alarm.dismiss');
+  await lie(90);
+  await page.clock.runFor(8000);
+  await shown('anchor.alarm.drag.title');
+  await stop('dragging');
+  await tap('anchor.stop');
+  await stop('stop-alarm');
+  await tap('anchor.stopNo');
+  await tap('anchor.alarm.dismiss');
+  await stop('outside');
+  await force(page, 'anchor', { broken: true });
+  await shown('anchor.alarm.broken.title');
+  await stop('interrupted');
+}

@@ -1,0 +1,41 @@
+import { addVoyage } from '../../../__tests__/support/voyages';
+import { launch } from '../../support/app';
+import { force } from '../steps';
+
+/** No permissions, no network, one hand left, a bad file and a full disk. */
+export async function trouble(page, { newPhone, stop, tap, tab, choose, close, shown, inSheet, wait }) {
+  await page.context().clearPermissions();
+  await page.route('**/backups', (route) => route.abort());
+  const phone = await newPhone();
+  await addVoyage(phone, { crew: ['Anna', 'Ben'] });
+  await launch(page, { phone });
+  await tap('schedule.standDown.named', { name: 'Ben' });
+  await tap('schedule.standDown.open');
+  await shown('schedule.headline.alone');
+  await wait();
+  await stop('dashboard');
+  await page.getByTestId('weather-summary').click();
+  await shown('weather.allow');
+  await stop('no-weather');
+  await tap('common.back');
+  await tab('Logbook');
+  if (page.viewportSize().width < 840) await choose('logbook.map');
+  await shown('logbook.empty.mapTitle');
+  await stop('no-route');
+
+  await tap('voyage.all');
+  const chooser = page.waitForEvent('filechooser');
+  await tap('transfer.import');
+  await (await chooser).setFiles({ name: 'list.txt', mimeType: 'text/plain', buffer: Buffer.from('Anna') });
+  await inSheet('bad-file');
+  await close();
+  await tap('settings.title');
+  await tap('backup.restore.title');
+  await shown('backup.restore.unreachable');
+  await stop('no-server');
+  await close();
+  await tap('common.back');
+  await force(page, 'vault', { unsaved: ['settings'] });
+  await shown('common.retry');
+  await stop('full-disk');
+}
