@@ -182,6 +182,18 @@ describe('with a voyage', () => {
 });
 
 describe('when storage fails', () => {
+  test('past alarms that could not be read at the start are read later', async () => {
+    await addVoyage(phone);
+    await phone.arm();
+    await phone.lie(45, 5, 10);
+    await phone.restart();
+    failing(['get']);
+    await phone.open();
+    failing([]);
+    await phone.app.lifecycle.upkeep();
+    expect([phone.history(), phone.app.vault.state.getState().unreadable]).toEqual([[[10, 'drag']], []]);
+  });
+
   test('the alarm sounds without it, and the entry is written once it works', async () => {
     const id = await addVoyage(phone);
     failing(['get', 'set', 'keys']);

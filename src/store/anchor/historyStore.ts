@@ -24,6 +24,7 @@ export function createHistoryStore({
   logbook,
   state,
 }: Core & { logbook: LogbookStore; state: AnchorState }) {
+  let loaded = false;
   const remember = (more: PastAlarm[]) => state.setState(({ history }) => ({ history: joined(history, more) }));
 
   async function record(watch: AnchorWatch, kind: PastAlarm['kind'], at: number) {
@@ -39,7 +40,12 @@ export function createHistoryStore({
   }
 
   return {
-    load: async () => remember((await vault.read(KEY, format)).value ?? []),
+    async load() {
+      if (loaded) return;
+      const reading = await vault.read(KEY, format);
+      loaded = reading.state !== 'unreadable';
+      remember(reading.value ?? []);
+    },
     async note(watch: AnchorWatch) {
       const begun = ALARM_KINDS.flatMap((kind) => {
         const at = watch.alarms[kind]?.since;

@@ -99,7 +99,7 @@ export function createWatchStore(deps: Deps) {
 
   lifecycle.on('load', async () => void (await Promise.all([history.load(), restore()])));
   lifecycle.on('open', resume);
-  lifecycle.on('upkeep', () => restore().then(look));
+  lifecycle.on('upkeep', () => restore().then(look).then(history.load));
   test.state.subscribe(() => lifecycle.spawn(signal()));
   tracking.onFixes('anchor', async (fixes) => {
     await restore();
