@@ -123,9 +123,11 @@ test('acceptance 6: in Skipper Mode the skipper is in no watch', async ({ page }
 test('five taps lead from an empty app to a schedule for five, with namesakes told apart', async ({ page }) => {
   await launch(page, { at: DEPARTURE - 40 * 60_000 });
   await press(page, 'New voyage');
+  await expect(page.getByLabel('Voyage name')).toBeFocused();
   await page.keyboard.type('Kiel to Bergen');
   await press(page, 'Save and add crew');
   await press(page, 'Add crew');
+  await expect(page.getByLabel('Names')).toBeFocused();
   await page.keyboard.insertText('1. Anna\r\n2. anna\n李明, Søren,\n\nمريم');
   await press(page, 'Add 5 people');
   await press(page, 'Generate schedule');
@@ -177,16 +179,16 @@ test('the next leg keeps the crew, and starting it ends the first', async ({ pag
 test('a full disk is shown, and the change is stored once there is room', async ({ page }) => {
   await launchOnVoyage(page);
   await page.evaluate(() => {
-    window.realSetItem = Storage.prototype.setItem;
-    localStorage.constructor.prototype.setItem = function (key, value) {
-      if (this === localStorage) throw new Error('The disk is full');
-      window.realSetItem.call(this, key, value);
+    window.realPut = IDBObjectStore.prototype.put;
+    // As with a full disk, the request is taken and its transaction fails.
+    IDBObjectStore.prototype.put = function (...entry) {
+      window.realPut.apply(this, entry).onsuccess = () => this.transaction.abort();
     };
   });
   await openTab(page, 'Crew');
   await addCrew(page, 'Eve');
   await expect(page.getByText(/Not saved yet: .*schedule/)).toBeVisible();
-  await page.evaluate(() => void (Storage.prototype.setItem = window.realSetItem));
+  await page.evaluate(() => void (IDBObjectStore.prototype.put = window.realPut));
   await page.clock.fastForward(60_000);
   await expect(page.getByText(/Not saved yet/)).toBeHidden();
   await page.reload();

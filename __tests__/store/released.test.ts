@@ -1,16 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { checkRecord } from '../../src/lib/schedule/checkRecord';
 import { HOUR_MS } from '../../src/lib/time/spans';
 import { createLocalPhone } from '../../src/store/localPhone';
+import { RELEASED, STORED_AT } from '../support/released';
 import { DEPARTURE, edited } from '../support/voyages';
-
-/** What release 0.1.0 stored, a key and its text on each line. It is never written anew. */
-const RELEASED = readFileSync(`${__dirname}/version1.storage.tsv`, 'utf8')
-  .trimEnd()
-  .split('\n')
-  .map((line) => line.split('\t'));
-const STORED_AT = Date.parse('2027-06-03T01:02:20Z');
 
 const hour = (hours) => DEPARTURE + hours * HOUR_MS;
 const recordsAt = (pattern) => RELEASED.filter(([key]) => pattern.test(key)).map(([, text]) => JSON.parse(text).data);

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { addVoyage, DEPARTURE, openPhone } from '../../__tests__/support/voyages';
+import { storageAtRest, storeInBrowser } from './storage';
 
 /** Nothing leaves this machine: other hosts are unreachable, unless a test routes them to a mock of its own. */
 export async function keepLocal(context) {
@@ -16,6 +17,8 @@ export const test = base.extend({
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     await keepLocal(context);
+    const reload = page.reload.bind(page);
+    page.reload = () => storageAtRest(page).then(() => reload());
     await provide(page);
     expect(errors).toEqual([]);
   },
@@ -26,8 +29,7 @@ export async function launch(page, { phone = null, at = phone?.services.clock.no
   if (phone) {
     await phone.app.vault.flush();
     await page.goto('/health');
-    const stored = [...phone.services.keyValue.data];
-    await page.evaluate((entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)), stored);
+    await storeInBrowser(page, [...phone.services.keyValue.data]);
   }
   await page.clock.install({ time: at });
   await page.goto('/');
