@@ -14,7 +14,7 @@ import { createListeners } from './listeners';
 type Moment = 'load' | 'open' | 'close' | 'upkeep';
 
 const UPKEEP_EVERY_MS = 30 * SECOND_MS;
-const LONGEST_SLICE_MS = 24;
+const LONGEST_SLICE_MS = 16;
 
 /** Tells the stores when to act. Handlers run one after another, so start slow things (GPS, network) with `spawn`. */
 export function createLifecycle({ clock, crashes, device }: Pick<Services, 'clock' | 'crashes' | 'device'>) {

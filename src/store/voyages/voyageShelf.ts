@@ -19,7 +19,8 @@ const headFormat = {
     chunks: z.record(z.string(), z.int()),
   }),
 };
-const chunkFormat = { version: 1, schema: planListsSchema };
+/** Compiled, since start-up checks every day of the active voyage. */
+const chunkFormat = { version: 1, schema: z.compile(planListsSchema) };
 
 const headKey = (id: string) => `${voyagePrefix(id)}head`;
 const chunkKey = (id: string, date: IsoDate, revision: number) => `${voyagePrefix(id)}plan/${date}.${revision}`;
