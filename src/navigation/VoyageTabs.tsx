@@ -8,6 +8,7 @@ import { DashboardScreen } from '../screens/DashboardScreen';
 import { LogbookScreen } from '../screens/LogbookScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { useIsWide } from '../ui/Panes';
+import { TabScene } from './TabScene';
 import { TabStrip } from './TabStrip';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -19,6 +20,7 @@ export function VoyageTabs({ route }: RouteProps<'Voyage'>) {
     <VoyageGate key={voyageId} voyageId={voyageId}>
       <Tabs.Navigator
         tabBar={(props) => <TabStrip {...props} upright={wide} />}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         <Tabs.Screen name="Dashboard" component={DashboardScreen} />

@@ -1,5 +1,3 @@
-import { FlatList } from 'react-native';
-
 import { HourRow } from '../features/weather/HourRow';
 import { useWeather } from '../features/weather/useWeather';
 import { WeatherReport } from '../features/weather/WeatherReport';
@@ -7,6 +5,7 @@ import { useRoutes } from '../hooks/routes';
 import { useApp } from '../hooks/useApp';
 import { t } from '../i18n/translate';
 import { IconButton } from '../ui/IconButton';
+import { List } from '../ui/List';
 import { Page } from '../ui/Page';
 
 export function WeatherScreen() {
@@ -21,7 +20,7 @@ export function WeatherScreen() {
       actions={<IconButton icon="refresh" label={t('weather.update')} disabled={weather.busy} onPress={refresh} />}
       scroll={false}
     >
-      <FlatList
+      <List
         data={weather.hours}
         keyExtractor={({ time }) => String(time)}
         renderItem={({ item, index }) => <HourRow hour={item} first={index === 0} />}

@@ -5,11 +5,11 @@ import { t } from '../i18n/translate';
 import { space } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 
-/** Lets the tap that opened something be answered first. The children are then drawn in slices, behind a spinner. */
-export function Deferred({ children }: { children: ReactNode }) {
+/** Answers the tap that opened something with a spinner or the `cover`, and then draws the children in slices. */
+export function Deferred({ cover, children }: { cover?: ReactNode; children: ReactNode }) {
   const { colors } = useTheme();
   if (useDeferredValue(true, false)) return children;
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} style={styles.spinner} />;
+  return cover ?? <ActivityIndicator aria-label={t('common.loading')} color={colors.quiet} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: space.xl } });

@@ -2,6 +2,9 @@ import { createContext, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
+import { useTheme } from '../theme/theme';
+import { Deferred } from './Deferred';
+
 type OpenSheet = { key: number; content: ReactNode; dismiss: () => void };
 
 const useOpenSheets = create<OpenSheet[]>(() => []);
@@ -43,12 +46,15 @@ export function Covered({ when, children }: { when: boolean; children: ReactNode
 /** Draws sheets in the tree and not as native modals, so that the anchor alarm can always come out on top. */
 export function SheetStage({ children }: { children: ReactNode }) {
   const sheets = useOpenSheets();
+  const scrim = <View aria-busy style={[styles.fill, { backgroundColor: useTheme().colors.scrim }]} />;
   return (
     <View style={styles.fill}>
       <Covered when={sheets.length > 0}>{children}</Covered>
       {sheets.map(({ key, content, dismiss }, index) => (
         <Covered key={key} when={index < sheets.length - 1}>
-          <DismissScope value={dismiss}>{content}</DismissScope>
+          <Deferred cover={scrim}>
+            <DismissScope value={dismiss}>{content}</DismissScope>
+          </Deferred>
         </Covered>
       ))}
     </View>

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ComponentProps, type ComponentType, useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ComponentProps, type ComponentType, useCallback, useDeferredValue } from 'react';
 
 import { useApp } from '../../hooks/useApp';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
@@ -32,15 +32,14 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
   const { anchor, lifecycle } = useApp();
   const { pro, unlock } = usePro();
   const underWay = useActiveVoyageId() !== null;
-  const focused = useIsFocused();
   const watch = useWatch();
   const anchorage = useAnchorage();
+  // Setting up, moving or taking down the radar is slow, so it follows the tap.
+  const drawn = useDeferredValue(anchorage);
   const { trouble, dropping, mend, drop, start, stop } = useArming();
   useScreenAwake(anchorage !== null);
-  useFollowBoat(focused && anchorage !== null && !watch);
-  useEffect(() => {
-    if (focused) lifecycle.spawn(anchor.checks.refresh());
-  }, [anchor, focused, lifecycle]);
+  useFollowBoat(anchorage !== null && !watch);
+  useFocusEffect(useCallback(() => lifecycle.spawn(anchor.checks.refresh()), [anchor, lifecycle]));
 
   // Losing Pro never takes a running watch away.
   if (!pro && !anchorage) {
@@ -61,18 +60,16 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
     ));
   const stage = watch ? 'watching' : (trouble ?? (dropping ? 'dropping' : anchorage ? 'dropped' : 'idle'));
 
-  const picture = anchorage ? (
+  const picture = (
     <>
-      {watch ? (
-        <WatchStatus watch={watch} />
-      ) : (
+      {watch && <WatchStatus watch={watch} />}
+      {anchorage && !watch && (
         <Banner tone="caution" title={t('anchor.status.draft')} text={t('anchor.status.draftText')} />
       )}
-      <Radar {...anchorage} />
-      <Readouts {...anchorage} maxDriftM={watch?.maxDriftM} />
+      {drawn && <Radar {...drawn} />}
+      {drawn && <Readouts {...drawn} maxDriftM={watch?.maxDriftM} />}
+      {!anchorage && !drawn && <Empty icon="anchor" title={t('anchor.intro.title')} text={t('anchor.intro.text')} />}
     </>
-  ) : (
-    <Empty icon="anchor" title={t('anchor.intro.title')} text={t('anchor.intro.text')} />
   );
 
   const controls = (

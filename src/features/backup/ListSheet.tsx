@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '../../theme/metrics';
+import { List } from '../../ui/List';
 import { Sheet } from '../../ui/Sheet';
 
 type Props<Item> = {
@@ -17,13 +18,12 @@ type Props<Item> = {
 export function ListSheet<Item extends { id: string }>({ title, items, card, above, below, footer }: Props<Item>) {
   return (
     <Sheet title={title} footer={footer} scroll={false}>
-      <FlatList
+      <List
         tabIndex={0}
         data={items}
         renderItem={({ item }) => card(item)}
         ListHeaderComponent={above}
         ListFooterComponent={below}
-        windowSize={5}
         contentContainerStyle={styles.list}
       />
     </Sheet>

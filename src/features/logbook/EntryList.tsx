@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useApp } from '../../hooks/useApp';
 import { usePhoneZone } from '../../hooks/usePhoneZone';
@@ -12,6 +12,7 @@ import { space } from '../../theme/metrics';
 import { Button } from '../../ui/Button';
 import { Empty } from '../../ui/Empty';
 import { Column, Row } from '../../ui/Layout';
+import { List } from '../../ui/List';
 import { Section } from '../../ui/Section';
 import { Txt } from '../../ui/Txt';
 import { Waiting } from '../../ui/Waiting';
@@ -66,7 +67,7 @@ export function EntryList({ until = Infinity, selectedId, onOpen, onShowNewest }
   const empty = <Empty icon="menu-book" title={t('logbook.empty.title')} text={t(`logbook.empty.${status}`)} />;
 
   return (
-    <FlatList
+    <List
       data={rows}
       extraData={selectedId}
       keyExtractor={(row) => ('date' in row ? row.date : row.entry.id)}
@@ -82,8 +83,6 @@ export function EntryList({ until = Infinity, selectedId, onOpen, onShowNewest }
       ListFooterComponent={page?.more ? <Waiting /> : undefined}
       onEndReached={() => page?.more && setCount(rows.length + ENTRIES_A_PAGE)}
       initialNumToRender={6}
-      maxToRenderPerBatch={2}
-      windowSize={5}
       tabIndex={0}
       contentContainerStyle={styles.content}
     />

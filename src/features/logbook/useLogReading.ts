@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
+import { startTransition, useCallback, useState } from 'react';
 
 import { useApp } from '../../hooks/useApp';
+import { useWhileInView } from '../../hooks/useWhileInView';
 
 /**
  * Reads from the log while its screen is in view, and again after each change. `read` must be memoised.
@@ -10,18 +9,24 @@ import { useApp } from '../../hooks/useApp';
  */
 export function useLogReading<Value>(read: () => Promise<Value | null>) {
   const { logbook, lifecycle } = useApp();
-  const inFront = useStore(lifecycle.state, (state) => state.inFront);
-  const inView = useIsFocused() && inFront;
-  const revision = useStore(logbook.state, (state) => (inView ? state.revision : null));
-  const [attempt, setAttempt] = useState(0);
   const [value, setValue] = useState<Value | null>();
 
-  useEffect(() => {
-    if (revision === null) return;
-    let wanted = true;
-    lifecycle.spawn(read().then((found) => wanted && setValue(found)));
-    return () => void (wanted = false);
-  }, [lifecycle, read, revision, attempt]);
+  useWhileInView(
+    useCallback(() => {
+      let newest = 0;
+      async function readAgain() {
+        const turn = ++newest;
+        const found = await read();
+        if (turn === newest) startTransition(() => setValue(found));
+      }
+      lifecycle.spawn(readAgain());
+      const unsubscribe = logbook.state.subscribe(() => lifecycle.spawn(readAgain()));
+      return () => {
+        newest++;
+        unsubscribe();
+      };
+    }, [lifecycle, logbook, read]),
+  );
 
-  return { value, retry: () => setAttempt(attempt + 1) };
+  return { value, retry: () => read().then(setValue) };
 }

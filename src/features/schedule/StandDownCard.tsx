@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../hooks/useNow';
 import { usePhoneZone } from '../../hooks/usePhoneZone';
@@ -15,6 +15,7 @@ import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Layout';
+import { List } from '../../ui/List';
 import { Section } from '../../ui/Section';
 import { presentSheet } from '../../ui/sheets';
 import { MemberLine } from '../crew/MemberLine';
@@ -50,10 +51,11 @@ export function StandDownCard() {
       {fit.length <= MOST_WRAPPED ? (
         <Row wrap>{fit.map(chip)}</Row>
       ) : (
-        <FlatList
+        <List
           horizontal
           data={fit}
-          initialNumToRender={MOST_WRAPPED}
+          initialNumToRender={MOST_WRAPPED / 2}
+          windowSize={3}
           contentContainerStyle={styles.chips}
           renderItem={({ item }) => chip(item)}
         />

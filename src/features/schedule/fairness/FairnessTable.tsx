@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { useVoyage } from '../../../hooks/useVoyage';
@@ -12,6 +12,7 @@ import { MINUTE_MS } from '../../../lib/time/spans';
 import { space } from '../../../theme/metrics';
 import { Banner } from '../../../ui/Banner';
 import { Column } from '../../../ui/Layout';
+import { List } from '../../../ui/List';
 import { Waiting } from '../../../ui/Waiting';
 import { Note } from '../Note';
 import { useAfterPaint } from '../useAfterPaint';
@@ -35,12 +36,11 @@ export function FairnessTable() {
   const fair = verdict.code === 'even' || verdict.code === 'fair';
   const tired = fewText(advice, MOST_TIRED_NAMED, ({ memberId }) => namesText(record.crew, [memberId]));
   return (
-    <FlatList
+    <List
       tabIndex={0}
       data={rows}
       keyExtractor={({ memberId }) => memberId}
       initialNumToRender={6}
-      windowSize={5}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           <Banner

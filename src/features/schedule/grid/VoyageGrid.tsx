@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
@@ -12,6 +12,7 @@ import { dateIn, shiftDate, type IsoDate } from '../../../lib/time/zone';
 import { labelCrew } from '../../../lib/voyage/names';
 import { space } from '../../../theme/metrics';
 import { Column, Row } from '../../../ui/Layout';
+import { List } from '../../../ui/List';
 import { Txt } from '../../../ui/Txt';
 import { MemberChip } from '../MemberChip';
 import { GridDay } from './GridDay';
@@ -60,13 +61,12 @@ function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
           </Txt>
         ))}
       </Row>
-      <FlatList
+      <List
         data={dates}
         getItemLayout={(_, index) => ({ index, length: look.rowDp, offset: index * look.rowDp })}
         keyExtractor={(date) => date}
         initialScrollIndex={Math.min(opensAt, count - 1)}
         initialNumToRender={2}
-        maxToRenderPerBatch={2}
         windowSize={3}
         renderItem={({ item: date }) => (
           <GridDay
@@ -81,10 +81,9 @@ function SizedGrid({ widthDp, onOpenDay }: Props & { widthDp: number }) {
         )}
       />
       <View role="group" aria-label={t('schedule.grid.key')}>
-        <FlatList
+        <List
           horizontal
           data={key}
-          windowSize={5}
           contentContainerStyle={styles.key}
           renderItem={({ item: { id, label } }) => {
             const chosen = id === highlightedId;

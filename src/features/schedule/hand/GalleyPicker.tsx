@@ -1,5 +1,3 @@
-import { FlatList } from 'react-native';
-
 import { useNow } from '../../../hooks/useNow';
 import { factsText } from '../../../i18n/listWords';
 import { dateText } from '../../../i18n/timeWords';
@@ -8,6 +6,7 @@ import type { DutyDay, VoyageRecord } from '../../../lib/schedule/plan';
 import { daysToTrade } from '../../../lib/scheduleView/choices';
 import { labelCrew } from '../../../lib/voyage/names';
 import { Avatar } from '../../../ui/Avatar';
+import { List } from '../../../ui/List';
 import { MenuRow } from '../../../ui/MenuRow';
 import { Sheet } from '../../../ui/Sheet';
 import { Txt } from '../../../ui/Txt';
@@ -24,10 +23,9 @@ export function GalleyPicker({ record, day, onDone }: { record: VoyageRecord; da
       subtitle={factsText(cookOn(day).label, dateText(day.date))}
       scroll={false}
     >
-      <FlatList
+      <List
         data={daysToTrade(record, day, now)}
         keyExtractor={({ date }) => date}
-        windowSize={5}
         ListEmptyComponent={<Txt>{t('schedule.hand.noOtherDay')}</Txt>}
         renderItem={({ item }) => (
           <MenuRow

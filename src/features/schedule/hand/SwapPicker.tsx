@@ -9,7 +9,6 @@ import { countBegun, countOver } from '../../../lib/schedule/lookup';
 import type { VoyageRecord, WatchSlot } from '../../../lib/schedule/plan';
 import { samePeople } from '../../../lib/scheduleView/choices';
 import { DAY_MS } from '../../../lib/time/spans';
-import { Deferred } from '../../../ui/Deferred';
 import { Sheet } from '../../../ui/Sheet';
 import { WatchList } from '../list/WatchList';
 import { confirmEdit } from './EffectSheet';
@@ -31,17 +30,15 @@ export function SwapPicker({ record, slot, onDone }: Props) {
       subtitle={factsText(namesText(record.crew, slot.memberIds), watchText(slot, timeZone))}
       scroll={false}
     >
-      <Deferred>
-        <WatchList
-          record={record}
-          now={now}
-          opensAt={countOver(slots, slot.startAt - DAY_MS / 2)}
-          floor={countBegun(slots, now)}
-          onPress={pick}
-          isDisabled={(other) => samePeople(slot, other)}
-          rowTestID="swap-row"
-        />
-      </Deferred>
+      <WatchList
+        record={record}
+        now={now}
+        opensAt={countOver(slots, slot.startAt - DAY_MS / 2)}
+        floor={countBegun(slots, now)}
+        onPress={pick}
+        isDisabled={(other) => samePeople(slot, other)}
+        rowTestID="swap-row"
+      />
     </Sheet>
   );
 }

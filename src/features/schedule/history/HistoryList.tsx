@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '../../../hooks/useNow';
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
@@ -12,6 +12,7 @@ import { space } from '../../../theme/metrics';
 import { Banner } from '../../../ui/Banner';
 import { Empty } from '../../../ui/Empty';
 import { Row } from '../../../ui/Layout';
+import { List } from '../../../ui/List';
 import { Txt } from '../../../ui/Txt';
 import { DayHeading } from '../list/DayHeading';
 import { useUndo } from './useUndo';
@@ -26,11 +27,10 @@ export function HistoryList() {
   const entries = useMemo(() => [...history].reverse(), [history]);
 
   return (
-    <FlatList
+    <List
       tabIndex={0}
       data={entries}
       keyExtractor={(_, index) => String(history.length - index)}
-      windowSize={5}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         last && (

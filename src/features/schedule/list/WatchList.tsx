@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
 import { namesText } from '../../../i18n/listWords';
@@ -11,6 +11,7 @@ import { bosunOn, currentIndex, earlierIndex } from '../../../lib/scheduleView/t
 import { dateIn } from '../../../lib/time/zone';
 import { space } from '../../../theme/metrics';
 import { Icon } from '../../../ui/Icon';
+import { List } from '../../../ui/List';
 import { Touchable } from '../../../ui/Touchable';
 import { Txt } from '../../../ui/Txt';
 import { DayHeading } from './DayHeading';
@@ -72,13 +73,11 @@ export function WatchList(props: Props) {
   }
 
   return (
-    <FlatList
+    <List
       key={earlierAt}
       data={shown}
       keyExtractor={({ startAt }) => String(startAt)}
       initialNumToRender={8}
-      maxToRenderPerBatch={2}
-      windowSize={5}
       onScroll={props.onScroll}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
