@@ -103,6 +103,25 @@ test('a swap shows its effect, survives regenerating, and is named when it becom
   });
 });
 
+test('with under three full watches, the turns fall into step with a swap in good time', () => {
+  for (let first = 24; first < 45; first += 3) {
+    const swapped = edited(underWay(7, { watchSize: 3 }), swap(first, first + 24), hour(1));
+    expect(codes(edited(swapped, { kind: 'generate' }, hour(1)))).not.toContain('doubleWatch');
+  }
+});
+
+test('a couple keep the double watch with which a swap is paid back', () => {
+  const again = edited(edited(underWay(2), swap(9, 18), hour(1)), { kind: 'generate' }, hour(1));
+  expect(list(again, 0, 10)).toBe('A B A A B A B B A B');
+  expect(fairnessTable(again, hour(1)).verdict.deckSpreadMs).toBe(0);
+});
+
+test('shared nights keep their least rest after a watch set by hand', () => {
+  const swapped = edited(underWay(9, { shareNights: true }), swap(36, 51), hour(13));
+  const { rows } = fairnessTable(edited(swapped, { kind: 'generate' }, hour(13)), hour(13));
+  expect(Math.min(...rows.map((row) => row.shortestRestMs!))).toBeGreaterThanOrEqual(12 * HOUR_MS);
+});
+
 test('each turn has its true reason', () => {
   const reasons = (record: VoyageRecord) => record.plan.slots.slice(0, 4).map((slot) => slot.why[0]);
   expect(reasons(planned(3))).toEqual(['listOrder', 'listOrder', 'fewestHours', 'longestRest']);

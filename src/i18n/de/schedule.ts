@@ -65,7 +65,7 @@ export const scheduleDe: typeof scheduleEn = {
     fewestHours: 'Bisher die wenigsten Stunden an Deck.',
     longestRest: 'Die längste Ruhe unter denen mit den wenigsten Stunden.',
     listOrder: 'Gleichauf bei Stunden und Ruhe, und weiter oben auf der Crewliste.',
-    rested: 'Wer weniger Stunden hat, wäre zwei Wachen hintereinander gegangen.',
+    rested: 'Wer eher dran wäre, braucht Ruhe vor oder nach einer anderen Wache.',
     allHands: 'Sonst ist niemand verfügbar.',
     groupTurn: 'Die Gruppe ist an der Reihe.',
     roundTheList: 'Zu wenige für zwei Gruppen, also geht es der Liste nach reihum.',

@@ -62,7 +62,7 @@ export const scheduleEn = {
     fewestHours: 'Fewest hours on deck so far.',
     longestRest: 'Longest rest among those with the fewest hours.',
     listOrder: 'Level on hours and rest, and higher on the crew list.',
-    rested: 'Those with fewer hours would have stood two watches in a row.',
+    rested: 'Those ahead in line need their rest before or after another watch.',
     allHands: 'Nobody else is available.',
     groupTurn: 'It is their group’s turn.',
     roundTheList: 'Too few for two groups, so the turns go round the list.',

@@ -11,7 +11,7 @@ export const REASONS = [
   'longestRest',
   /** Level on hours and on rest. */
   'listOrder',
-  /** Those with fewer hours would have stood two watches in a row. */
+  /** Those ahead in line need their rest before or after another watch. */
   'rested',
   /** There is nobody else. */
   'allHands',

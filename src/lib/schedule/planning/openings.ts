@@ -13,8 +13,8 @@ export type Opening = Span & {
   /** Who is available, in list order. */
   handIds: string[];
   dog?: 1 | 2;
-  /** Those who keep this watch because of a hand edit. */
-  pin?: Pick<WatchSlot, 'memberIds' | 'why'>;
+  /** Those who keep this watch because of a hand edit, and which of them it left on the next watch as well. */
+  pin?: Pick<WatchSlot, 'memberIds' | 'why'> & { stayingIds: string[] };
 };
 
 const BLOCK_HOURS = [0, 4, 8, 12, 18];

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../time/spans';
 import type { VoyageSetup } from '../../voyage/voyage';
 import type { LostEdit } from '../change';
-import { lengthMs } from '../lookup';
+import { lengthMs, slotAt } from '../lookup';
 import type { WatchSlot } from '../plan';
 import { halves, type Opening } from './openings';
 
@@ -21,7 +21,8 @@ function splitAtDogs(voyage: VoyageSetup, openings: Opening[], edited: WatchSlot
 }
 
 /** Carries the watches that were set by hand over to new openings, and names those that do not fit. */
-export function pinHandEdits(voyage: VoyageSetup, laidOut: Opening[], edited: WatchSlot[]) {
+export function pinHandEdits(voyage: VoyageSetup, laidOut: Opening[], coming: WatchSlot[]) {
+  const edited = coming.filter((slot) => slot.isManualEdit);
   const lost: LostEdit[] = [];
   const openings = splitAtDogs(voyage, laidOut, edited);
   let next = 0;
@@ -38,7 +39,9 @@ export function pinHandEdits(voyage: VoyageSetup, laidOut: Opening[], edited: Wa
     if (gone.length > 0) lost.push(lose(slot, gone, 'unavailable'));
     if (gone.length === placed.length) continue;
     const memberIds = slot.memberIds.filter((id) => opening.handIds.includes(id));
-    opening.pin = { memberIds, why: memberIds.map((id) => slot.why[slot.memberIds.indexOf(id)] ?? 'byHand') };
+    const why = memberIds.map((id) => slot.why[slot.memberIds.indexOf(id)] ?? 'byHand');
+    const following = slotAt(coming, slot.endAt)?.memberIds;
+    opening.pin = { memberIds, why, stayingIds: memberIds.filter((id) => following?.includes(id)) };
   }
   return { openings, lost };
 }

@@ -27,9 +27,21 @@ export type Sparing = ReadonlyMap<string, number>;
 
 export const sparing = (ids: readonly string[]): Sparing => new Map(ids.map((id) => [id, 1]));
 
-/** An order in which those who have just stood come last, and before them those who are to be spared. */
-export function restedFirst(order: Order<Hand>, startAt: number, spare: Sparing | undefined): Order<Hand> {
-  if (!spare) return (a, b) => Number(a.offAt === startAt) - Number(b.offAt === startAt) || order(a, b);
-  const strain = (hand: Hand) => (hand.offAt === startAt ? 3 : 0) + (spare.get(hand.id) ?? 0);
+/** The weight of having just stood, which no sparing reaches. */
+export const JUST_STOOD = 3;
+
+/** An order in which those who have just stood come last, and before them those to be spared or short of rest. */
+export function restedFirst(
+  order: Order<Hand>,
+  startAt: number,
+  spare: Sparing | undefined,
+  leastRestMs = 0,
+): Order<Hand> {
+  if (!spare && leastRestMs === 0) {
+    return (a, b) => Number(a.offAt === startAt) - Number(b.offAt === startAt) || order(a, b);
+  }
+  const tiredness = (restMs: number) =>
+    restMs === 0 ? JUST_STOOD : restMs < leastRestMs ? 1 - restMs / leastRestMs : 0;
+  const strain = (hand: Hand) => tiredness(startAt - hand.offAt) + (spare?.get(hand.id) ?? 0);
   return (a, b) => strain(a) - strain(b) || order(a, b);
 }

@@ -1,10 +1,12 @@
 import type { Work } from '../../async/work';
+import { HOUR_MS } from '../../time/spans';
+import type { VoyageSetup } from '../../voyage/voyage';
 import { enterRoster, enterWatch, handOf, type Hand, type Ledger } from '../ledger';
 import { lengthMs } from '../lookup';
 import type { Reason, Roster, WatchSlot } from '../plan';
 import { PAUSE_EVERY, type Opening } from './openings';
-import { bookAhead, clearTheWay } from './bending';
-import { firstIn, inTurn, restedFirst, type Sparing } from './ranking';
+import { bookAhead, clearTheWay, sparingOn, type Way } from './bending';
+import { firstIn, inTurn, restedFirst } from './ranking';
 import { filled, holds } from './slots';
 
 /** An opening, with what the watches set by hand after it ask of it. */
@@ -12,19 +14,23 @@ export type Turn = {
   opening: Opening;
   /** Hours set by hand that count from here on. */
   booked: { id: string; ms: number }[];
-  spare: Sparing | undefined;
+  way: Way | undefined;
+  /** The rest that shared nights promise, or 0. */
+  leastRestMs: number;
 };
 
 const NONE: Turn['booked'] = [];
 
-export function turnsOf(openings: Opening[], watchSize: number): Turn[] {
+export function turnsOf(openings: Opening[], { watchSize, watchHours, shareNights }: VoyageSetup): Turn[] {
+  const restingWatches = ({ handIds }: Opening) => Math.max(0, Math.floor(handIds.length / watchSize) - 1);
   const lapAt = (index: number) => Math.ceil(openings[index]!.handIds.length / watchSize);
   const bookings = bookAhead(openings.length, (index) => openings[index]!.pin?.memberIds, lapAt);
-  const spared = clearTheWay(openings, watchSize);
+  const ways = clearTheWay(openings, watchSize);
   return openings.map((opening, at) => ({
     opening,
     booked: bookings.get(at)?.map(({ id, index }) => ({ id, ms: lengthMs(openings[index]!) })) ?? NONE,
-    spare: spared.get(at),
+    way: ways.get(at),
+    leastRestMs: shareNights ? (restingWatches(opening) * watchHours * HOUR_MS) / 2 : 0,
   }));
 }
 
@@ -48,11 +54,21 @@ function reasonOver(hand: Hand, below: Hand | undefined): Reason {
   return hand.baseMs > below.baseMs ? 'fewestHours' : 'listOrder';
 }
 
-/** Whom the plain rule calls, besides those who are set by hand, and why. */
-export function callInTurn(ledger: Ledger, { opening, spare }: Turn, watchSize: number) {
+const unpinned = (hands: Hand[], { pin }: Opening) =>
+  pin ? hands.filter((hand) => !pin.memberIds.includes(hand.id)) : hands;
+
+/** Whom the plain rule calls, besides those who are set by hand. */
+export function nextInLine(hands: Hand[], { opening, way, leastRestMs }: Turn, watchSize: number): Hand[] {
   const { pin, startAt } = opening;
-  const free = pin ? ledger.hands.filter((hand) => !pin.memberIds.includes(hand.id)) : ledger.hands;
-  const called = firstIn(free, restedFirst(inTurn, startAt, spare), watchSize - (pin?.memberIds.length ?? 0));
+  const free = unpinned(hands, opening);
+  const order = restedFirst(inTurn, startAt, way && sparingOn(way, free, startAt), leastRestMs);
+  return firstIn(free, order, watchSize - (pin?.memberIds.length ?? 0));
+}
+
+/** The same, and why. */
+export function callInTurn(ledger: Ledger, turn: Turn, watchSize: number) {
+  const called = nextInLine(ledger.hands, turn, watchSize);
+  const free = unpinned(ledger.hands, turn.opening);
   const below = firstIn(free, inTurn, called.length + 1).find((hand) => !called.includes(hand));
   return { memberIds: called.map((hand) => hand.id), why: called.map((hand) => reasonOver(hand, below)) };
 }

@@ -13,7 +13,7 @@ function* man(voyage: VoyageSetup, kept: WatchSlot[], openings: Opening[], exten
   if (openings.length === 0) return [];
   const ledger = ledgerAfter(voyage, kept);
   if (voyage.system === 'fixed') return yield* turnGroups(ledger, openings, kept, voyage.watchSize);
-  const turns = turnsOf(openings, voyage.watchSize);
+  const turns = turnsOf(openings, voyage);
   if (!voyage.shareNights) return yield* rotate(ledger, turns, voyage.watchSize);
 
   const shared = yield* shareNights(ledger, turns, kept, voyage);
@@ -33,9 +33,10 @@ export function* planWatches(
 ): Work<{ slots: WatchSlot[]; lost: LostEdit[] }> {
   const { voyage, plan } = record;
   const kept = plan.slots.slice(0, keep);
-  const edited = plan.slots.slice(keep).filter((slot) => slot.isManualEdit);
-  const reach = voyage.endAt === null ? Math.max(until, edited.at(-1)?.endAt ?? 0) : until;
-  const { openings, lost } = pinHandEdits(voyage, yield* layOut(record, kept.at(-1), reach), edited);
+  const coming = plan.slots.slice(keep);
+  const editedTo = coming.filter((slot) => slot.isManualEdit).at(-1)?.endAt ?? 0;
+  const reach = voyage.endAt === null ? Math.max(until, editedTo) : until;
+  const { openings, lost } = pinHandEdits(voyage, yield* layOut(record, kept.at(-1), reach), coming);
   const planned = yield* man(voyage, kept, openings, keep === plan.slots.length && keep > 0);
   return { slots: kept.concat(planned), lost };
 }

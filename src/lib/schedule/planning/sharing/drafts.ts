@@ -1,7 +1,7 @@
 import type { Hand } from '../../ledger';
 import type { Opening } from '../openings';
-import { firstIn, inTurn, restedFirst, type Sparing } from '../ranking';
-import type { Turn } from '../rotation';
+import { inTurn } from '../ranking';
+import { nextInLine, type Turn } from '../rotation';
 import type { Split, Stretch } from './stretch';
 
 /** Where a draft leaves the plain rule: at a turn it calls other people, or splits the watch. */
@@ -29,6 +29,8 @@ export type Draft = {
 /** How many of those next in line may be called early. */
 const REACH = 6;
 const DOG_COST = 24;
+/** Hours that are uneven for a while are mended later, but a lost rest is not. */
+const EXCESS_WEIGHT = 1 / 64;
 
 function enqueue(queue: Hand[], hand: Hand): void {
   let at = queue.length;
@@ -42,12 +44,12 @@ export function book(queue: Hand[], { booked }: Turn): Hand[] {
   return queue.map((hand) => ({ ...hand, deckMs: hand.deckMs + bookedMs(hand) })).sort(inTurn);
 }
 
-function plainCall(queue: Hand[], { startAt, pin }: Opening, spare: Sparing | undefined, size: number): Hand[] {
+function plainCall(queue: Hand[], turn: Turn, size: number): Hand[] {
+  const { startAt, pin } = turn.opening;
   const first = queue.slice(0, size);
-  if (!pin && !spare && first.every((hand) => hand.offAt < startAt)) return first;
-  const pinned = queue.filter((hand) => pin?.memberIds.includes(hand.id));
-  const free = queue.filter((hand) => !pinned.includes(hand));
-  return [...pinned, ...firstIn(free, restedFirst(inTurn, startAt, spare), size - pinned.length)];
+  const restedAt = startAt - Math.max(1, turn.leastRestMs);
+  if (!pin && !turn.way && first.every((hand) => hand.offAt <= restedAt)) return first;
+  return [...queue.filter((hand) => pin?.memberIds.includes(hand.id)), ...nextInLine(queue, turn, size)];
 }
 
 /** The draft after a watch, as yet without a forecast. */
@@ -66,7 +68,7 @@ function stand(draft: Draft, called: Hand[], { startAt, endAt, nightMs, pin }: O
     enqueue(queue, { id, place, deckMs, baseMs, nightMs: hand.nightMs + nightMs, onAt, offAt: endAt });
   }
   const excessMs = queue[queue.length - 1]!.deckMs - queue[0]!.deckMs - stretch.watchMs;
-  if (excessMs >= stretch.watchMs / 2) strainMs += excessMs;
+  if (excessMs >= stretch.watchMs / 2) strainMs += excessMs * EXCESS_WEIGHT;
   const { latest, changes, dogDay, dogCost } = draft;
   return { queue, latest, changes, dogDay, dogCost, strainMs, endStrainMs: 0, unequalMs: 0, unevenness: 0 };
 }
@@ -79,8 +81,8 @@ function deviate(draft: Draft, index: number, called?: Hand[], split?: Split): D
 
 function splitWatch(draft: Draft, index: number, split: Split, stretch: Stretch): Draft {
   const [first, second] = split.halves;
-  const half = stand(draft, plainCall(draft.queue, first, undefined, stretch.size), first, stretch);
-  const whole = stand(half, plainCall(half.queue, second, stretch.turns[index]!.spare, stretch.size), second, stretch);
+  const half = stand(draft, plainCall(draft.queue, first, stretch.size), first.opening, stretch);
+  const whole = stand(half, plainCall(half.queue, second, stretch.size), second.opening, stretch);
   whole.dogDay = split.day;
   whole.dogCost += DOG_COST + split.offCustom;
   return deviate(whole, index, undefined, split);
@@ -94,13 +96,15 @@ function extremes(called: Hand[]): Hand[] {
 }
 
 /** Other people for a turn: one who is called early, or the whole next watch. */
-function otherCalls(queue: Hand[], called: Hand[], { opening, spare }: Turn, stretch: Stretch): Hand[][] {
+function otherCalls(queue: Hand[], called: Hand[], { opening, way }: Turn, stretch: Stretch): Hand[][] {
   const { size, leastRestMs, watchMs } = stretch;
   // Only people level on hours change places, or nearly level after a watch that was cut short.
   const level = (early: Hand, spared: Hand) => early.deckMs - spared.deckMs < watchMs / 2;
   const waiting = queue
     .slice(0, size + REACH)
-    .filter((hand) => opening.startAt - hand.offAt >= leastRestMs && !called.includes(hand) && !spare?.has(hand.id));
+    .filter(
+      (hand) => opening.startAt - hand.offAt >= leastRestMs && !called.includes(hand) && !way?.spare.has(hand.id),
+    );
   const calls: Hand[][] = [];
   for (const spared of extremes(called)) {
     for (const early of waiting) {
@@ -116,7 +120,7 @@ function otherCalls(queue: Hand[], called: Hand[], { opening, spare }: Turn, str
 export function continuations(draft: Draft, index: number, stretch: Stretch, dogs: boolean): Draft[] {
   const turn = stretch.turns[index]!;
   const { opening } = turn;
-  const called = plainCall(draft.queue, opening, turn.spare, stretch.size);
+  const called = plainCall(draft.queue, turn, stretch.size);
   const drafts = [stand(draft, called, opening, stretch)];
   if (opening.pin || draft.queue.length === stretch.size) return drafts;
 

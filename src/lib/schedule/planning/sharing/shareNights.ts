@@ -16,11 +16,11 @@ function manTurn(
   watchSize: number,
 ) {
   if (deviation?.split) {
-    return deviation.split.halves.map((opening, half) => {
-      const call = callInTurn(ledger, { ...turn, opening, spare: half === 0 ? undefined : turn.spare }, watchSize);
+    return deviation.split.halves.map((dog, half) => {
+      const call = callInTurn(ledger, dog, watchSize);
       // The second half goes to people who would otherwise have stayed below.
       const why = half === 0 ? call.why : call.why.map((): Reason => 'evenNights');
-      return closeTurn(ledger, opening, { ...call, why }, half === 0 ? roster : undefined);
+      return closeTurn(ledger, dog.opening, { ...call, why }, half === 0 ? roster : undefined);
     });
   }
   const plain = callInTurn(ledger, turn, watchSize);

@@ -7,7 +7,7 @@ import { halves, WEEK_MS, type Opening } from '../openings';
 import type { Turn } from '../rotation';
 
 /** A watch that may be split, its day on the ship's clock, and how far it is from the customary time for it. */
-export type Split = { halves: [Opening, Opening]; day: number; offCustom: number };
+export type Split = { halves: [Turn, Turn]; day: number; offCustom: number };
 
 /** About a week of turns with one roster. Nights are made as even as they can be at its end. */
 export type Stretch = {
@@ -54,11 +54,20 @@ export function stretchOf(turns: Turn[], final: Opening, voyage: VoyageSetup, do
   const handCount = turns[0]!.opening.handIds.length;
   const size = Math.min(voyage.watchSize, handCount);
 
-  const splits = turns.map(({ opening }) => {
+  const splits = turns.map((turn): Split | undefined => {
+    const { opening } = turn;
     const day = shipDayOf(timeZone, opening);
     if (opening.nightMs > 0 || opening.pin || lengthMs(opening) !== watchMs || dogDays.has(day)) return undefined;
     const offCustom = Math.abs(hourIn(timeZone, opening.startAt + watchMs / 2) - CUSTOMARY_SPLIT_HOUR);
-    return { halves: halves(timeZone, opening), day, offCustom };
+    const [first, second] = halves(timeZone, opening);
+    return {
+      halves: [
+        { ...turn, opening: first, way: undefined },
+        { ...turn, opening: second },
+      ],
+      day,
+      offCustom,
+    };
   });
 
   const { endAt, handIds } = turns.at(-1)!.opening;
@@ -67,7 +76,7 @@ export function stretchOf(turns: Turn[], final: Opening, voyage: VoyageSetup, do
     return turns[index]?.opening.startAt ?? endAt + (index - turns.length) * watchMs;
   });
 
-  const leastRestMs = ((Math.floor(handCount / size) - 1) * watchMs) / 2;
+  const { leastRestMs } = turns[0]!;
   const longestStandMs = Math.ceil(size / (handCount - size)) * watchMs;
   const last = endAt >= (voyage.endAt ?? 0);
   const settlesAt = last ? endAt : sameIds(handIds, final.handIds) ? final.endAt : null;
