@@ -40,7 +40,7 @@ async function armAt30(page) {
   for (let i = 0; i < 4; i++) await press(page, 'Smaller radius');
   await expect(page.getByTestId('anchor-radius')).toHaveText('30 m');
   await press(page, 'Start anchor watch');
-  await expect(page.getByText('Holding', { exact: true })).toBeVisible();
+  await expect(page.getByText('Holding', { exact: true })).toBeInViewport();
 }
 
 test('acceptance 9: two fixes 45 m from a 30 m circle sound the alarm and write a log entry', async ({ page }) => {
@@ -52,7 +52,7 @@ test('acceptance 9: two fixes 45 m from a 30 m circle sound the alarm and write 
   await expectAccessible(page);
 
   await press(page, 'Dismiss');
-  await expect(page.getByText('Outside the circle', { exact: true })).toBeVisible();
+  await expect(page.getByText('Outside the circle', { exact: true })).toBeInViewport();
   expect(await sirenPlays(page)).toBe(false);
   await page.clock.fastForward(60_000);
   await expect(page.getByText(/GPS [0-2]\ss ago/)).toBeVisible();

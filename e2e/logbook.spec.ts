@@ -69,6 +69,8 @@ test('acceptance 8: with location denied, a watch change shows "position unavail
   await press(page, /^Location is not allowed/);
   await page.clock.fastForward('03:00:00');
   await expect(entries(page)).toHaveText([/15:00.*position unavailable.*On: Ben.*Off: Anna/, /12:00/]);
+  await entries(page).first().click();
+  await expect(page.getByText(/The phone had no position then/)).toBeVisible();
 });
 
 test('entries by hand: a typed position, a note, and both in the exports', async ({ page }) => {

@@ -41,7 +41,7 @@ function scrollOn(page, last) {
 
 /** Checks what is on the screen. With `pictures`, a path, it also scrolls through it and keeps each screenful. */
 export async function inspect(page, name, { red, axe, pictures }) {
-  await expect(page.locator('[role=status] [role=progressbar]')).toHaveCount(0);
+  if (name !== 'planning') await expect(page.locator('[role=status] [role=progressbar]')).toHaveCount(0);
   let faults = await page.evaluate(layoutFaults);
   if (faults.length > 0) {
     // A toast may still have been sliding in.

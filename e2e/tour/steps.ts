@@ -3,7 +3,13 @@ import { expect } from '@playwright/test';
 import { openPhone } from '../../__tests__/support/voyages';
 import { chooseLanguage, t } from '../../src/i18n/translate';
 
-export const CREW = [{ name: 'Anna', role: 'skipper' }, 'Ben', { name: 'Carl-Johan Bergström', role: 'bosun' }, 'Dan', 'Eve'];
+export const CREW = [
+  { name: 'Anna', role: 'skipper' },
+  'Ben',
+  { name: 'Carl-Johan Bergström', role: 'bosun' },
+  'Dan',
+  'Eve',
+];
 
 /** Steps that name things by the key of their text, so that they work in each language. */
 export function stepsOn(page, { theme, language }, stop) {
@@ -17,7 +23,9 @@ export function stepsOn(page, { theme, language }, stop) {
   }
 
   const byKey = (role, key, values?) => {
-    const start = t(key, values).replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
+    const start = t(key, values)
+      .replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+      .replace(/\s/g, '\\s');
     return page.getByRole(role, { name: new RegExp(`^${start}(\\s|$)`) }).last();
   };
   const tap = (key, values?) => byKey('button', key, values).click();
@@ -51,14 +59,16 @@ export function stepsOn(page, { theme, language }, stop) {
   };
 }
 
-/** Sets a store of the running app, for a state that only a phone gets into. `path` leads to it from the app. */
+/** Holds a store of the running app in a state that a browser cannot be brought into. `path` leads to it from the app. */
 export function force(page, path, state) {
   return page.evaluate(
     ([path, state]) => {
       const root = document.getElementById('root');
       let fiber = root[Object.keys(root).find((key) => key.startsWith('__reactContainer'))].stateNode.current;
       while (!fiber.memoizedProps?.app) fiber = fiber.child;
-      path.split('.').reduce((part, key) => part[key], fiber.memoizedProps.app).state.setState(state);
+      const store = path.split('.').reduce((part, key) => part[key], fiber.memoizedProps.app);
+      store.setState(state);
+      store.setState = () => undefined;
     },
     [path, state],
   );

@@ -26,6 +26,7 @@ export function DashboardScreen() {
   const { id, name, vessel, status } = useVoyage().voyage;
   const routes = useRoutes();
   const followed = useActiveVoyageId() === id;
+  const pause = usePreference('alertsPause');
   useScreenAwake(usePreference('keepScreenOn') && status === 'active');
 
   const notices = (
@@ -38,7 +39,7 @@ export function DashboardScreen() {
     <VoyagePage
       title={name}
       subtitle={factsText(t(`voyage.status.${status}`), vessel)}
-      stage={status}
+      stage={`${status} ${pause?.until}`}
       actions={<IconButton icon="settings" label={t('settings.title')} onPress={() => routes.navigate('Settings')} />}
     >
       {followed && <AlertBanner />}

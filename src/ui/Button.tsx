@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     borderWidth: 1,
   },
-  slim: { paddingHorizontal: space.xs },
+  slim: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1 },
 });

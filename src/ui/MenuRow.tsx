@@ -41,4 +41,6 @@ export function MenuRow({ label, hint, icon, lead, badge, color, onPress }: Prop
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: space.md } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+});

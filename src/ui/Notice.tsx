@@ -18,4 +18,4 @@ export function Notice({ tone, ...row }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingVertical: space.sm, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ notice: { paddingVertical: space.xs, paddingHorizontal: space.md } });

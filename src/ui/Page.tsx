@@ -12,8 +12,8 @@ import { Column, Row } from './Layout';
 import { Txt } from './Txt';
 import { useIsCramped } from './useIsCramped';
 
-/** More letters than this would take a second line of the largest type. */
-const LONG_TITLE = 16;
+/** About the width of a letter of the largest title. A title that would not fit one line gets smaller type. */
+const LETTER_DP = 16;
 
 type Props = {
   title: string;
@@ -35,7 +35,7 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const cramped = useIsCramped();
+  const cramped = useIsCramped(Math.max(widthDp.cramped, title.length * LETTER_DP + 2 * TOUCH_DP));
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [stage]);
   return (
@@ -43,12 +43,7 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
       <Row gap="none" style={[styles.column, styles.header, onBack && styles.withBack]}>
         {onBack && <IconButton icon="arrow-back" label={backLabel ?? t('common.back')} onPress={onBack} />}
         <Column gap="none" grow>
-          <Txt
-            face={cramped || title.length > LONG_TITLE ? 'longTitle' : 'title'}
-            role="heading"
-            aria-level={1}
-            numberOfLines={2}
-          >
+          <Txt face={cramped ? 'longTitle' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Txt>
           {subtitle ? (

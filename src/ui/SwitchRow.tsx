@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner } from '../theme/metrics';
+import { corner, space } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Caption } from './Caption';
 import { Column, Row } from './Layout';
@@ -39,7 +39,7 @@ export function SwitchRow({ label, hint, badge, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: space.xs },
   track: { width: 48, padding: 3, borderRadius: corner.pill, borderWidth: 1 },
   on: { alignItems: 'flex-end' },
   thumb: { width: 20, height: 20, borderRadius: corner.pill },

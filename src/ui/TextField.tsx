@@ -22,7 +22,7 @@ export function TextField({ label, hint, error, ...input }: LabelProps & Omit<Te
           faces.input.style,
           inputBox(colors, !!error),
           { color: colors.text, outlineColor: colors.accent },
-          input.multiline && [styles.tall, { minHeight: 2 * TOUCH_DP * textScale }],
+          input.multiline && [styles.tall, { minHeight: TOUCH_DP * (1 + textScale) }],
         ]}
         {...input}
       />

@@ -26,12 +26,25 @@ export async function anchor(page, { newPhone, stop, tap, tab, peek, close, show
   await stop('dropped');
   await peek('suggest', 'anchor.radius.suggest');
   await peek('move', 'anchor.move.title');
+  await tap('anchor.test.button');
+  await stop('test-coming');
+  await page.clock.fastForward(8000);
+  await shown('anchor.alarm.test.text');
+  await stop('test');
+  await tap('anchor.alarm.dismiss');
+
+  await lie(70);
+  await page.clock.runFor(3000);
+  await page.getByText('270°').waitFor();
   await tap('anchor.start');
   await shown('anchor.startAnyway');
   const gaps = ['signals', 'notifications', 'always', 'task', 'exactAlarms', 'restricted', 'charger'];
-  await force(page, 'anchor.checks', { gaps });
+  await force(page, 'anchor.checks.state', { gaps });
   await inSheet('checks');
   await tap('anchor.startAnyway');
+  await shown('anchor.outside.title');
+  await stop('starts-outside');
+  await tap('anchor.outside.widen', { radius: '85\u00a0m' });
   await shown('anchor.stop');
   await stop('holding');
   await tap('anchor.stop');
@@ -43,7 +56,7 @@ export async function anchor(page, { newPhone, stop, tap, tab, peek, close, show
   await shown('anchor.alarm.dismiss');
   await stop('no-gps');
   await tap('anchor.alarm.dismiss');
-  await lie(90);
+  await lie(140);
   await page.clock.runFor(8000);
   await shown('anchor.alarm.drag.title');
   await stop('dragging');
@@ -52,7 +65,7 @@ export async function anchor(page, { newPhone, stop, tap, tab, peek, close, show
   await tap('anchor.stopNo');
   await tap('anchor.alarm.dismiss');
   await stop('outside');
-  await force(page, 'anchor', { broken: true });
+  await force(page, 'anchor.state', { broken: true });
   await shown('anchor.alarm.broken.title');
   await stop('interrupted');
 }

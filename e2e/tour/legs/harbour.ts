@@ -2,6 +2,7 @@ import { launch } from '../../support/app';
 
 /** From an empty app to a voyage that has started. */
 export async function harbour(page, { newPhone, stop, tap, tab, flip, type, peek, close, shown, inSheet, wait }) {
+  await page.context().clearPermissions();
   await launch(page, { phone: await newPhone({ pro: false }) });
   await stop('no-voyages');
   await tap('voyage.anchorWatch');
@@ -30,7 +31,10 @@ export async function harbour(page, { newPhone, stop, tap, tab, flip, type, peek
   await type('crew.names', 'Anna, Ben, Carl-Johan Bergström');
   await stop('add-many');
   await tap('crew.addCount', { count: 3 });
-  await peek('member', 'crew.editNamed', { name: 'Carl-Johan Bergström' });
+  await tap('crew.editNamed', { name: 'Carl-Johan Bergström' });
+  await inSheet('member');
+  await peek('remove', 'crew.remove');
+  await close();
   await peek('order', 'crew.order');
   await stop('crew');
   await tab('Logbook');
@@ -43,5 +47,9 @@ export async function harbour(page, { newPhone, stop, tap, tab, flip, type, peek
   await stop('draft-schedule');
   await tab('Dashboard');
   await stop('draft');
-  await peek('leaving-now', 'voyage.start.button');
+  await tap('voyage.start.button');
+  await inSheet('leaving-now');
+  await tap('voyage.start.keepTime');
+  await shown('logbook.permission.title');
+  await stop('why-location');
 }

@@ -7,11 +7,18 @@ import { CREW } from '../steps';
 export async function logbook(page, { newPhone, stop, tap, tab, flip, type, peek, close, shown, inSheet }) {
   const phone = await newPhone();
   const id = await addVoyage(phone, { crew: CREW, watchSize: 2 });
-  const fixes = sail([[40, 6, 200], [10, 5, 220]]);
+  const fixes = sail([
+    [40, 6, 200],
+    [10, 5, 220],
+  ]);
   await phone.lock();
   await phone.services.clock.advanceTo(fixes.at(-1).at);
   await phone.deliver(fixes);
-  await phone.app.logbook.saveManual(id, { at: fixes.at(-1).at, note: 'First reef in, porpoises to port', typed: null });
+  await phone.app.logbook.saveManual(id, {
+    at: fixes.at(-1).at,
+    note: 'First reef in, porpoises to port',
+    typed: null,
+  });
   await launch(page, { phone });
   await tab('Logbook');
   await page.getByTestId('log-entry').first().waitFor();
@@ -23,6 +30,9 @@ export async function logbook(page, { newPhone, stop, tap, tab, flip, type, peek
   await inSheet('new-entry');
   await close();
   await tap('common.discard');
+  await page.getByTestId('log-entry').first().click();
+  await peek('delete-entry', 'common.delete');
+  await close();
   await page.getByTestId('log-entry').nth(1).click();
   await inSheet('entry');
   await tap('logbook.entry.showOnMap');
@@ -41,6 +51,7 @@ export async function logbook(page, { newPhone, stop, tap, tab, flip, type, peek
   await shown('backup.restore.here');
   await stop('backups');
   await peek('enter-code', 'backup.code.enter');
+  await peek('delete-backup', 'backup.restore.delete', { name: 'Kiel to Bergen' });
   await tap('backup.restore.action');
   await shown('transfer.twin.keepBoth');
   await stop('twin');
@@ -50,4 +61,7 @@ export async function logbook(page, { newPhone, stop, tap, tab, flip, type, peek
   await close();
   await shown('transfer.join.title');
   await stop('join');
+  await tap('transfer.join.now');
+  await shown('transfer.join.otherHint');
+  await stop('leave-other');
 }

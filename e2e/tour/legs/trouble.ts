@@ -2,7 +2,7 @@ import { addVoyage } from '../../../__tests__/support/voyages';
 import { launch } from '../../support/app';
 import { force } from '../steps';
 
-/** No permissions, no network, one hand left, a bad file and a full disk. */
+/** No permissions, no network, one hand left, a bad file a full disk and a crash. */
 export async function trouble(page, { newPhone, stop, tap, tab, choose, close, shown, inSheet, wait }) {
   await page.context().clearPermissions();
   await page.route('**/backups', (route) => route.abort());
@@ -35,7 +35,18 @@ export async function trouble(page, { newPhone, stop, tap, tab, choose, close, s
   await stop('no-server');
   await close();
   await tap('common.back');
-  await force(page, 'vault', { unsaved: ['settings'] });
+  await force(page, 'voyages.list', { known: false, summaries: [] });
+  await shown('voyage.listUnreadable');
+  await stop('no-list');
+  await force(page, 'voyages.state', { planning: true });
+  await shown('voyage.planning');
+  await stop('planning');
+  await page.reload();
+  await shown('schedule.headline.alone');
+  await force(page, 'vault.state', { unsaved: ['settings'] });
   await shown('common.retry');
   await stop('full-disk');
+  await force(page, 'alerts.state', null);
+  await shown('map.crash.title');
+  await stop('crash');
 }

@@ -7,12 +7,15 @@ import { CREW } from '../steps';
 /** The dashboard from departure to arrival, the weather, and the list. */
 export async function voyage(page, { newPhone, stop, tap, peek, shown, inSheet, wait }) {
   const json = openMeteoReply(DEPARTURE, (time) => (time > DEPARTURE + 5 * HOUR_MS ? { wind: 31, gust: 42 } : {}));
-  await page.route('**/v1/forecast?*', (route) => route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } }));
+  await page.route('**/v1/forecast?*', (route) =>
+    route.fulfill({ json, headers: { 'access-control-allow-origin': '*' } }),
+  );
   await page.context().grantPermissions(['notifications', 'geolocation']);
   await page.context().setGeolocation({ latitude: 54.45, longitude: 10.25 });
   const phone = await newPhone();
   const setup = { vessel: 'Morska Vila', watchSize: 2, bosunMode: true, timeZone: 'Atlantic/Cape_Verde' };
   await addVoyage(phone, { ...setup, crew: CREW, me: 'Dan', endAt: DEPARTURE + 24 * HOUR_MS });
+  await addVoyage(phone, { name: 'Bergen to Lerwick', start: false });
   await launch(page, { phone });
   await shown('weather.outlook.warning');
   await stop('dashboard');
@@ -37,6 +40,9 @@ export async function voyage(page, { newPhone, stop, tap, peek, shown, inSheet, 
   await tap('voyage.all');
   await stop('voyages');
   await peek('delete', 'voyage.deleteNamed', { name: 'Kiel to Bergen' });
+  await page.getByText('Bergen to Lerwick').click();
+  await peek('another-under-way', 'voyage.start.button');
+  await tap('voyage.all');
   await page.getByRole('button', { name: /^Kiel to Bergen.*Morska/ }).click();
 
   await page.clock.fastForward(25 * HOUR_MS);

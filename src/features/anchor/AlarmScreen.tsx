@@ -76,7 +76,9 @@ export function AlarmScreen({ cause }: { cause: Cause }) {
           {watch && widerM > watch.radiusM && (
             <AlarmButton label={t('anchor.alarm.widen', { radius: length(widerM).text })} onPress={widen} />
           )}
-          {cause !== 'test' && <AlarmButton label={t('anchor.stop')} onPress={() => setStopping(true)} />}
+          {cause !== 'test' && (
+            <AlarmButton main={cause === 'broken'} label={t('anchor.stop')} onPress={() => setStopping(true)} />
+          )}
         </Column>
       )}
     </SafeAreaView>

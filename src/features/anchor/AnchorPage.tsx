@@ -3,17 +3,15 @@ import { type ComponentProps, type ComponentType, useCallback, useDeferredValue 
 
 import { useApp } from '../../hooks/useApp';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
-import { useActiveVoyageId } from '../../hooks/useVoyage';
 import { t } from '../../i18n/translate';
+import { soundingAlarms } from '../../lib/anchor/watch';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Empty } from '../../ui/Empty';
 import type { Page } from '../../ui/Page';
 import { Panes } from '../../ui/Panes';
 import { Section } from '../../ui/Section';
 import { usePro } from '../paywall/usePro';
-import { PauseRow } from '../status/AlertPause';
 import { AlarmHistory } from './AlarmHistory';
 import { Checks } from './Checks';
 import { CircleCard } from './CircleCard';
@@ -31,7 +29,6 @@ type PageProps = ComponentProps<typeof Page>;
 export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> & { frame: ComponentType<PageProps> }) {
   const { anchor, lifecycle } = useApp();
   const { pro, unlock } = usePro();
-  const underWay = useActiveVoyageId() !== null;
   const watch = useWatch();
   const anchorage = useAnchorage();
   // Setting up, moving or taking down the radar is slow, so it follows the tap.
@@ -58,7 +55,9 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
     ) : (
       <Button key="drop" icon="anchor" label={t('anchor.drop')} onPress={drop} />
     ));
-  const stage = watch ? 'watching' : (trouble ?? (dropping ? 'dropping' : anchorage ? 'dropped' : 'idle'));
+  const stage = watch
+    ? soundingAlarms(watch).join()
+    : (trouble ?? (dropping ? 'dropping' : anchorage ? 'dropped' : 'idle'));
 
   const picture = (
     <>
@@ -75,11 +74,6 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
   const controls = (
     <>
       <CircleCard />
-      {watch && underWay && (
-        <Card>
-          <PauseRow />
-        </Card>
-      )}
       {watch && <Button look="danger" icon="stop" label={t('anchor.stop')} onPress={stop} />}
       {anchorage && !watch && (
         <Button look="secondary" icon="undo" label={t('anchor.discard')} onPress={anchor.setup.forget} />

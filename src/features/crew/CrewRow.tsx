@@ -15,8 +15,12 @@ import { DutyToggle } from './DutyToggle';
 import { EditMemberSheet } from './EditMemberSheet';
 import { MemberLine } from './MemberLine';
 
-/** A long name wraps. The toggles go below it only when they would leave it less than this. */
-const NAME_DP = 140;
+const AVATAR_DP = 48;
+const LETTER_DP = 9;
+
+/** A long name wraps. The toggles go below it only where they would break one of its words. */
+const neededDp = (text: string, textScale: number) =>
+  AVATAR_DP + LETTER_DP * textScale * Math.max(...text.split(/[ -]/).map(({ length }) => length));
 
 export function CrewRow({ voyage, member, note }: { voyage: Voyage; member: NamedMember; note: string }) {
   const { voyages } = useApp();
@@ -34,7 +38,7 @@ export function CrewRow({ voyage, member, note }: { voyage: Voyage; member: Name
       <Touchable
         aria-label={t('crew.editNamed', { name })}
         onPress={open}
-        style={[styles.person, { flexBasis: NAME_DP * textScale }]}
+        style={[styles.person, { flexBasis: neededDp(`${name} ${note}`, textScale) }]}
       >
         <MemberLine member={member} note={note} />
       </Touchable>

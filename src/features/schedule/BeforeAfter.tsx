@@ -12,11 +12,11 @@ export function BeforeAfter<Value>({ label, values, textOf }: Props<Value>) {
   return (
     <Row wrap style={styles.row}>
       <Txt color="quiet">{label}</Txt>
-      <Txt face={same ? 'body' : 'strong'} color={same ? 'quiet' : 'text'}>
+      <Txt face={same ? 'body' : 'strong'} color={same ? 'quiet' : 'text'} style={styles.value}>
         {same ? before : `${before} → ${after}`}
       </Txt>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({ row: { rowGap: 0 }, value: { marginLeft: 'auto' } });

@@ -11,22 +11,27 @@ export const TAG_DP = 17;
 const LETTER_DP = 7;
 const SHORTEST_SWEDISH_HOURS = 4;
 
-/** The grid's measures at a width. Cells show names where every name fits a watch, and otherwise two letters. */
+const firstName = (label: string) => label.split(' ')[0]!;
+
+/** The grid's measures at a width. Cells show names or first names if all of them fit a watch, or else two letters. */
 export function gridLook({ voyage, crew, plan }: VoyageRecord, widthDp: number) {
   const hourDp = (widthDp - DATE_DP) / 24;
   const members = labelCrew(crew);
   const tags = shortTags([...members.values()]);
   const fits = (label: string, roomDp: number) => label.length * LETTER_DP + space.xs <= roomDp;
   const watchDp = hourDp * (voyage.system === 'fixed' ? SHORTEST_SWEDISH_HOURS : voyage.watchHours);
-  const named = [...members.values()].every(({ label }) => fits(label, watchDp));
+  const labels = [...members.values()].map(({ label }) => label);
+  const allFit = (names: string[]) =>
+    new Set(names).size === names.length && names.every((name) => fits(name, watchDp));
+  const shorten = [(label: string) => label, firstName].find((form) => allFit(labels.map(form)));
   const lines = plan.slots.reduce((most, slot) => Math.max(most, slot.memberIds.length), 1);
   return {
     hourDp,
     rowDp: Math.max(TOUCH_DP, lines * LINE_DP + space.sm),
     tags,
     labelOf(id: string, roomDp: number): string {
-      const label = members.get(id)?.label ?? '';
-      return named && fits(label, roomDp) ? label : (tags.get(id) ?? '');
+      const name = shorten?.(members.get(id)?.label ?? '');
+      return name && fits(name, roomDp) ? name : (tags.get(id) ?? '');
     },
   };
 }

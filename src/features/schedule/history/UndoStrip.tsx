@@ -14,13 +14,14 @@ import { useIsCramped } from '../../../ui/useIsCramped';
 import { useUndo } from './useUndo';
 
 const OFFERED_MS = 2 * MINUTE_MS;
+const ROOM_FOR_A_WORD_DP = 360;
 
 /** Confirms a change that was just made, and offers to take it back. Later on, the history does. */
 export function UndoStrip() {
   const record = useVoyage();
   const now = useNow(MINUTE_MS, record);
   const last = useUndo(record);
-  const cramped = useIsCramped();
+  const cramped = useIsCramped(ROOM_FOR_A_WORD_DP);
   const newest = record.plan.history.at(-1);
   const [dismissed, setDismissed] = useState<typeof newest>();
   if (!last || !newest || newest === dismissed || now - last.step.at > OFFERED_MS) return null;

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { dayTitleText } from '../../../i18n/turnWords';
 import type { IsoDate } from '../../../lib/time/zone';
 import { space } from '../../../theme/metrics';
+import { Caption } from '../../../ui/Caption';
 import { Column, Row } from '../../../ui/Layout';
 import { Section } from '../../../ui/Section';
 
@@ -11,18 +12,21 @@ type Props = { date: IsoDate; today: IsoDate; note?: string; first: boolean; chi
 
 export function DayHeading({ date, today, note, first, children }: Props) {
   return (
-    <Row wrap style={[styles.row, !first && styles.apart]}>
-      <Column style={styles.title}>
-        <Section title={dayTitleText(date, today)} note={note} />
-      </Column>
-      {children}
-    </Row>
+    <Column gap="none" style={!first && styles.apart}>
+      <Row wrap style={styles.row}>
+        <Column style={styles.title}>
+          <Section title={dayTitleText(date, today)} />
+        </Column>
+        {children}
+      </Row>
+      <Caption style={styles.note}>{note}</Caption>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', rowGap: 0 },
   apart: { marginTop: space.sm },
-
+  row: { justifyContent: 'space-between', rowGap: 0 },
   title: { flexShrink: 1, paddingVertical: space.sm },
+  note: { marginTop: -space.xs, paddingBottom: space.sm },
 });
