@@ -1,6 +1,6 @@
 /** Runs MapLibre React Native's real components, down to the props and calls that reach native code. */
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, TurboModuleRegistry } from 'react-native';
+import { Dimensions, Platform, TurboModuleRegistry } from 'react-native';
 
 import { SeaMap } from '../../src/features/map/SeaMap';
 import { AppScope } from '../../src/hooks/useApp';
@@ -14,6 +14,8 @@ jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ downloadAsync: mo
 jest.mock('../../src/ui/Icon', () => ({ Icon: () => null }));
 jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
+// The window's size is read now, before every native module turns into MapLibre's.
+Dimensions.get('window');
 const [setStop, addUrlTransform] = [jest.fn(), jest.fn()];
 const nativeModules = jest
   .spyOn(TurboModuleRegistry, 'getEnforcing')

@@ -5,6 +5,7 @@ import { layoutFaults } from './layoutFaults';
 
 const MOST_SCREENFULS = 4;
 const SETTLE_MS = 700;
+const LOADING = '[role=status] [role=progressbar], [role=progressbar][aria-label]';
 
 /** Counts the pixels that would spoil night vision. */
 function brightPixels(page, picture) {
@@ -41,7 +42,7 @@ function scrollOn(page, last) {
 
 /** Checks what is on the screen. With `pictures`, a path, it also scrolls through it and keeps each screenful. */
 export async function inspect(page, name, { red, axe, pictures }) {
-  if (name !== 'planning') await expect(page.locator('[role=status] [role=progressbar]')).toHaveCount(0);
+  if (name !== 'planning') await expect(page.locator(LOADING)).toHaveCount(0);
   let faults = await page.evaluate(layoutFaults);
   if (faults.length > 0) {
     // A toast may still have been sliding in.
