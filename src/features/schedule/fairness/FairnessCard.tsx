@@ -72,7 +72,7 @@ export function FairnessCard({ record, row, most, advice }: Props) {
         {shown.map(({ key, text, share }) => (
           <Column key={key} gap="none" style={styles.figure}>
             <Caption>{t(`schedule.fairness.${key}`)}</Caption>
-            <Txt face="strong">{text}</Txt>
+            <Txt face="figures">{text}</Txt>
             <Bar parts={[{ share, color: 'quiet' }]} />
           </Column>
         ))}
