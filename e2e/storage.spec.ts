@@ -42,7 +42,7 @@ test('if it cannot be carried over, the app says so, deletes nothing and tries a
   expect(await leftBehind(page)).toHaveLength(RELEASED.length + 1);
 
   await page.evaluate(() => void (IDBObjectStore.prototype.put = window.realPut));
-  await press(page, 'Try again');
+  await page.clock.fastForward(30_000);
   await press(page, /^Kiel to Bergen/);
   await expectReleasedVoyage(page);
 });

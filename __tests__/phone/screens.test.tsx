@@ -1,9 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { afterPaint } from '../../src/hooks/afterPaint';
 import { drainPromises } from '../../src/services/clock/localClock';
 import { Root } from '../../src/shell/Root';
-import { addVoyage, openPhone } from '../support/voyages';
+import { useTheme } from '../../src/theme/theme';
+import * as texts from '../../src/ui/Txt';
+import { addVoyage, DEPARTURE, openPhone } from '../support/voyages';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true], isLoaded: () => true }));
@@ -12,16 +15,34 @@ jest.mock('@react-native-community/datetimepicker', () => () => null);
 
 async function tap(label) {
   fireEvent.press(screen.getAllByLabelText(label).at(-1));
-  await act(drainPromises);
+  await act(() => afterPaint().then(drainPromises));
 }
 
-test('the whole app opens on the dashboard, and its tabs and settings draw', async () => {
+async function launch(settings = {}) {
   AppState.currentState = 'active';
   const phone = await openPhone();
+  await phone.app.settings.patch(settings);
   await addVoyage(phone, { me: 'Ben' });
   await phone.restart();
   render(<Root app={phone.app} />);
   await act(drainPromises);
+  return phone;
+}
+
+/** Lists each text as it is drawn, from now on. */
+function noteTexts() {
+  const drawn = [];
+  const { Txt } = texts;
+  jest.spyOn(texts, 'Txt').mockImplementation(function NotedTxt(props) {
+    drawn.push({ text: props.children, theme: useTheme().name });
+    return <Txt {...props} />;
+  });
+  return drawn;
+}
+afterEach(() => jest.isMockFunction(texts.Txt) && texts.Txt.mockRestore());
+
+test('the whole app opens on the dashboard, and its tabs and settings draw', async () => {
+  const phone = await launch();
   expect(screen.getByTestId('countdown')).toHaveTextContent(/Your watch in3:00:00/);
 
   await tap('Schedule');
@@ -36,3 +57,18 @@ test('the whole app opens on the dashboard, and its tabs and settings draw', asy
   expect(screen.getByText('Test alert')).toBeTruthy();
   expect(phone.services.crashes.reported).toEqual([]);
 }, 120_000);
+
+test('the ticking countdown redraws only itself', async () => {
+  const drawn = noteTexts();
+  const { clock } = (await launch()).services;
+  await act(() => clock.advanceTo(DEPARTURE + 1000));
+  drawn.length = 0;
+  for (const second of [2, 3, 4]) await act(() => clock.advanceTo(DEPARTURE + second * 1000));
+  expect(drawn.map(({ text }) => text)).toEqual(['2:59:58', '2:59:57', '2:59:56']);
+});
+
+test('in the red theme, nothing is drawn in another theme first', async () => {
+  const drawn = noteTexts();
+  await launch({ theme: 'red' });
+  expect([...new Set(drawn.map(({ theme }) => theme))]).toEqual(['red']);
+});

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { space } from '../theme/metrics';
 import type { ColourName } from '../theme/palettes';
+import { useTheme } from '../theme/theme';
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -19,14 +20,16 @@ type Props = {
   lead?: ReactNode;
   badge?: string;
   color?: ColourName;
+  busy?: boolean;
   onPress: () => unknown;
 };
 
-export function MenuRow({ label, hint, icon, lead, badge, color, onPress }: Props) {
+export function MenuRow({ label, hint, icon, lead, badge, color, busy, onPress }: Props) {
+  const { colors } = useTheme();
   const cramped = useIsCramped();
   const pill = badge ? <Pill label={badge} tone="info" /> : null;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable aria-busy={busy} onPress={() => busy || onPress()} style={styles.row}>
       {!cramped && (icon ? <Icon name={icon} color={color ?? 'accent'} /> : lead)}
       <Column gap="none" grow>
         <Txt face="strong" color={color}>
@@ -36,7 +39,7 @@ export function MenuRow({ label, hint, icon, lead, badge, color, onPress }: Prop
         {cramped && pill && <Row>{pill}</Row>}
       </Column>
       {!cramped && pill}
-      <Icon name="chevron-right" color="quiet" />
+      {busy ? <ActivityIndicator color={colors.quiet} aria-hidden /> : <Icon name="chevron-right" color="quiet" />}
     </Touchable>
   );
 }

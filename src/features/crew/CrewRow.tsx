@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import type { NamedMember } from '../../lib/voyage/names';
@@ -64,7 +65,7 @@ export function CrewRow({ voyage, member, note }: { voyage: Voyage; member: Name
           label={t('crew.meNamed', { name })}
           icons={['star', 'star-border']}
           value={isMe}
-          onChange={(on) => voyages.markMe(voyage.id, on ? id : null)}
+          onChange={(on) => afterPaint().then(() => voyages.markMe(voyage.id, on ? id : null))}
         />
       </Row>
     </Card>

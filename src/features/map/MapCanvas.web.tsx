@@ -4,6 +4,7 @@ import { Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import coast from '../../../assets/map/coast.pmtiles';
+import { afterPaint } from '../../hooks/afterPaint';
 import { lonLat } from '../../lib/geo/position';
 import { MAX_ZOOM, wrapLon } from '../../lib/map/view';
 import type { CanvasProps } from './canvasProps';
@@ -59,7 +60,8 @@ export function MapCanvas(props: CanvasProps) {
       setMap(created);
       latest().onReady();
     });
-    return () => created.remove();
+    // Giving up a WebGL context is slow, so the screen that follows is drawn first.
+    return () => void afterPaint().then(() => created.remove());
   }, []);
 
   // MapLibre works out what changed.

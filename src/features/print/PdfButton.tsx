@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { useVoyage } from '../../hooks/useVoyage';
 import { posterOf } from '../../i18n/printWords';
@@ -15,14 +16,18 @@ export function PdfButton() {
   const { unlock } = usePro();
   const [busy, setBusy] = useState(false);
 
-  async function print() {
-    if (record.plan.slots.length === 0) return toaster.show('caution', t('print.nothing'));
+  async function makePdf() {
     if (!(await unlock())) return;
+    await afterPaint();
     const printout = { name: fileName(record.voyage.name, 'pdf'), html: posterHtml(posterOf(record, clock.now())) };
-    setBusy(true);
     await printer.print(printout).catch(() => toaster.show('danger', t('print.failed')));
-    setBusy(false);
   }
 
-  return <IconButton icon="picture-as-pdf" label={t('print.button')} disabled={busy} onPress={print} />;
+  async function print() {
+    if (record.plan.slots.length === 0) return toaster.show('caution', t('print.nothing'));
+    setBusy(true);
+    await makePdf().finally(() => setBusy(false));
+  }
+
+  return <IconButton icon="picture-as-pdf" label={t('print.button')} busy={busy} onPress={print} />;
 }

@@ -1,3 +1,4 @@
+import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { usePhoneZone } from '../../hooks/usePhoneZone';
 import { movedText, refusalText, warningText } from '../../i18n/scheduleWords';
@@ -17,6 +18,7 @@ export function useScheduleEdit() {
   const timeZone = usePhoneZone();
 
   return async (voyageId: string, edit: Edit, doneText?: DoneText): Promise<boolean> => {
+    await afterPaint();
     const held = () => voyages.state.getState().records[voyageId];
     const before = held();
     const outcome = await voyages.edit(voyageId, edit);

@@ -14,7 +14,7 @@ export function ExportRow() {
   const [busy, setBusy] = useState(false);
 
   async function share() {
-    if (busy || !(await unlock())) return;
+    if (!(await unlock())) return;
     setBusy(true);
     const outcome = await transfer.share(id).catch(() => 'failed' as const);
     setBusy(false);
@@ -27,8 +27,9 @@ export function ExportRow() {
     <MenuRow
       icon="ios-share"
       label={t('transfer.export')}
-      hint={t(busy ? 'common.loading' : 'transfer.exportHint')}
+      hint={t('transfer.exportHint')}
       badge={pro ? undefined : t('common.pro')}
+      busy={busy}
       onPress={share}
     />
   );

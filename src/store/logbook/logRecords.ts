@@ -46,6 +46,6 @@ const daySummarySchema = z.object({ tally: tallySchema, sketch: sketchSchema });
 export type DaySummary = z.infer<typeof daySummarySchema>;
 
 /** Compiled, since the totals and the map read the summary of every day. */
-export const summariesFormat = { version: 1, schema: z.compile(z.record(z.string(), daySummarySchema)) };
+export const summariesFormat = { version: 1, schema: z.lazy(() => z.compile(z.record(z.string(), daySummarySchema))) };
 
 export const recorderFormat = { version: 1, schema: recorderSchema };
