@@ -126,12 +126,26 @@ test('a galley day is traded', async ({ page }) => {
 test('uneven nights are shown before and after, and shared with one tap', async ({ page }) => {
   await launchLater(page, 0, { endAt: DEPARTURE + 18 * DAY });
   await openTab(page, 'Schedule');
+  await expect(page.getByTestId('warning-strip')).toContainText(/54\sh apart, [0-3]\sh when shared/);
   await press(page, /Nights are uneven/);
   await expect(page.getByTestId('nights-preview')).toContainText(/Largest gap\s*54\sh → [0-3]\sh/);
-  await press(page, 'Share the nights');
+  await press(page, 'Close');
+  await press(page, 'Even out');
   await expect(page.getByTestId('warning-strip')).toBeHidden();
   await show(page, 'Fairness');
   await expect(page.getByTestId('fairness-row')).toHaveText(Array(4).fill(/Night\s*3[4-8]\sh/));
+});
+
+test('uneven Swedish hours offer the rotation', async ({ page }) => {
+  await launchLater(page, 1, {
+    system: 'fixed',
+    crew: ['Anna', 'Ben', 'Cleo', 'Dan', 'Eve'],
+    endAt: DEPARTURE + 36 * HOUR,
+  });
+  await openTab(page, 'Schedule');
+  await press(page, /Hours are uneven/);
+  await press(page, 'Switch to the fair rotation');
+  await expect(rows(page)).toContainText(['12:00–18:00', '18:00–21:00']);
 });
 
 test('short rest offers a smaller watch, and leaves the watches in view on a small phone', async ({ page }) => {

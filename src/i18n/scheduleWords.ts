@@ -73,8 +73,8 @@ export function warningText(warning: PlanWarning, record: VoyageRecord, timeZone
     case 'lostEdit':
       return lostEditText(warning.edit, record, timeZone);
     case 'doubleWatch': {
-      const name = namesText(record.crew, [warning.memberId]);
-      return t('schedule.warning.doubleWatch', { name, time: watchText(warning, timeZone) });
+      const [names, count] = [namesText(record.crew, warning.memberIds), warning.memberIds.length];
+      return t('schedule.warning.doubleWatch', { names, count, time: watchText(warning, timeZone) });
     }
     case 'unevenSwedish':
       return t('schedule.warning.unevenSwedish', { spread: hoursText(warning.spreadMs) });

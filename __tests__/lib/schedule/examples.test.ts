@@ -90,7 +90,10 @@ test('a relief splits the watch, and the hours stood count', () => {
 test('a swap shows its effect, survives regenerating, and is named when it becomes impossible', () => {
   const before = underWay(4);
   const after = edited(before, swap(15, 30), hour(1));
-  expect(effectOf(before, after, hour(1)).doubles.map(({ memberId }) => nameOf(memberId))).toEqual(['C', 'B']);
+  expect(effectOf(before, after, hour(1)).doubles.flatMap(({ memberIds }) => memberIds.map(nameOf))).toEqual([
+    'C',
+    'B',
+  ]);
   expect(movedWatches(before, after, id('B'), hour(1))).toEqual({
     gone: [{ startAt: hour(15), endAt: hour(18) }],
     added: [{ startAt: hour(30), endAt: hour(33) }],
@@ -108,6 +111,14 @@ test('with under three full watches, the turns fall into step with a swap in goo
     const swapped = edited(underWay(7, { watchSize: 3 }), swap(first, first + 24), hour(1));
     expect(codes(edited(swapped, { kind: 'generate' }, hour(1)))).not.toContain('doubleWatch');
   }
+});
+
+test('a pair’s double watch is one warning', () => {
+  const doubled = edited(underWay(8, { watchSize: 2 }), swap(3, 12), hour(1));
+  expect(planWarnings(doubled, hour(1)).filter(({ code }) => code === 'doubleWatch')).toEqual([
+    { code: 'doubleWatch', memberIds: [id('A'), id('B')], startAt: hour(0), endAt: hour(6) },
+    { code: 'doubleWatch', memberIds: [id('C'), id('D')], startAt: hour(12), endAt: hour(18) },
+  ]);
 });
 
 test('a couple keep the double watch with which a swap is paid back', () => {

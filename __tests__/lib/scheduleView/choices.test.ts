@@ -40,7 +40,7 @@ test('those on deck are the first to stand down, and passengers are not offered'
 test('a preview names the watch taken, the double watch and only the lack of sleep that is new', () => {
   const edit = { kind: 'assign', slotAt: hour(8), outId: id('C'), inId: id('B') } as const;
   expect(finish(previewHandEdit(underWay(3, { watchHours: 4 }), edit, hour(1)))).toMatchObject({
-    doubles: [{ memberId: id('B'), startAt: hour(4), endAt: hour(12) }],
+    doubles: [{ memberIds: [id('B')], startAt: hour(4), endAt: hour(12) }],
     members: [
       { memberId: id('B'), watches: [{ startAt: hour(8), endAt: hour(12) }] },
       { memberId: id('C'), watches: [] },

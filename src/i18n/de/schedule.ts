@@ -104,6 +104,9 @@ export const scheduleDe: typeof scheduleEn = {
     title: 'Hinweise zum Plan',
     others: { one: '1 weiterer Hinweis', other: '%{count} weitere Hinweise' },
     shareNights: 'Nächte teilen',
+    evenOut: 'Ausgleichen',
+    gap: '%{before} Abstand',
+    gapShared: '%{before} Abstand, danach %{after}',
     nightHours: 'Nachtstunden jetzt und geteilt',
     spread: 'Größter Unterschied',
     between: '%{count} weitere dazwischen',
@@ -227,7 +230,10 @@ export const scheduleDe: typeof scheduleEn = {
     lostGalley: 'Die getauschte Backschaft für %{names} am %{time} entfällt: %{cause}.',
     unavailable: 'zu der Zeit nicht verfügbar',
     layout: 'die Zeiten im Plan haben sich geändert',
-    doubleWatch: '%{name} geht zwei Wachen hintereinander: %{time}.',
+    doubleWatch: {
+      one: '%{names} geht zwei Wachen hintereinander: %{time}.',
+      other: '%{names} gehen zwei Wachen hintereinander: %{time}.',
+    },
     unevenSwedish:
       'In der festen schwedischen Reihenfolge liegen die Stunden %{spread} auseinander. In der fairen Rotation ist es höchstens eine Wache.',
     unevenNights: 'Die Nachtstunden liegen %{spread} auseinander, mehr als eine Wache. Teilt die Nächte zum Ausgleich.',

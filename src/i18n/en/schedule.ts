@@ -101,6 +101,9 @@ export const scheduleEn = {
     title: 'About this schedule',
     others: { one: '1 more warning', other: '%{count} more warnings' },
     shareNights: 'Share the nights',
+    evenOut: 'Even out',
+    gap: '%{before} apart',
+    gapShared: '%{before} apart, %{after} when shared',
     nightHours: 'Night hours now, and when shared',
     spread: 'Largest gap',
     between: '%{count} more in between',
@@ -224,7 +227,10 @@ export const scheduleEn = {
     lostGalley: 'The galley day traded to %{names} on %{time} was dropped: %{cause}.',
     unavailable: 'they are not available then',
     layout: 'the schedule’s times have changed',
-    doubleWatch: '%{name} stands two watches in a row: %{time}.',
+    doubleWatch: {
+      one: '%{names} stands two watches in a row: %{time}.',
+      other: '%{names} stand two watches in a row: %{time}.',
+    },
     unevenSwedish:
       'In the Swedish system’s fixed order, hours differ by %{spread}. The fair rotation keeps them within one watch.',
     unevenNights: 'Night hours differ by %{spread}, more than one watch. Share the nights to even them out.',

@@ -24,7 +24,7 @@ export type Effect = {
 
 export type MovedWatches = { gone: Span[]; added: Span[] };
 
-const keyOf = (span: Span) => `${span.startAt}-${span.endAt}`;
+const keyOf = ({ startAt, memberIds }: DoubleWatch) => [startAt, ...memberIds].join();
 
 /** The watches of `slots` after `now` and before `until`, each with those whom `others` do not have on it. */
 function onlyIn(slots: WatchSlot[], others: WatchSlot[], now: number, until: number) {
@@ -87,6 +87,6 @@ export function effectOf(before: VoyageRecord, after: VoyageRecord, now: number)
       };
     });
   const doublesIn = ({ plan }: VoyageRecord) => doublesByHand(plan.slots, countBegun(plan.slots, now));
-  const known = new Set(doublesIn(before).map((double) => double.memberId + keyOf(double)));
-  return { members, doubles: doublesIn(after).filter((double) => !known.has(double.memberId + keyOf(double))) };
+  const known = new Set(doublesIn(before).map(keyOf));
+  return { members, doubles: doublesIn(after).filter((double) => !known.has(keyOf(double))) };
 }

@@ -1,7 +1,7 @@
 import type { Span } from './lookup';
 import type { WatchSlot } from './plan';
 
-export type DoubleWatch = Span & { memberId: string; /** When the second watch starts. */ secondAt: number };
+export type DoubleWatch = Span & { memberIds: string[] };
 
 /** Those who stand on from the watch before without a break. Staying on deck through a relief is the same watch. */
 export function standingOn(previous: WatchSlot | undefined, slot: WatchSlot): string[] {
@@ -16,9 +16,8 @@ export function doublesByHand(slots: readonly WatchSlot[], from: number): Double
     const previous = slots[index - 1]!;
     const slot = slots[index]!;
     if (!slot.isManualEdit && !previous.isManualEdit) continue;
-    for (const memberId of standingOn(previous, slot)) {
-      doubles.push({ memberId, startAt: previous.startAt, secondAt: slot.startAt, endAt: slot.endAt });
-    }
+    const memberIds = standingOn(previous, slot);
+    if (memberIds.length > 0) doubles.push({ memberIds, startAt: previous.startAt, endAt: slot.endAt });
   }
   return doubles;
 }

@@ -1,27 +1,23 @@
-import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useApp } from '../../../hooks/useApp';
 import { usePhoneZone } from '../../../hooks/usePhoneZone';
 import { namesText } from '../../../i18n/listWords';
 import { hoursText, refusalText } from '../../../i18n/scheduleWords';
 import { t } from '../../../i18n/translate';
 import type { VoyageRecord } from '../../../lib/schedule/plan';
-import { previewSharedNights } from '../../../lib/scheduleView/passes';
 import { corner, space } from '../../../theme/metrics';
 import { Card } from '../../../ui/Card';
 import { Txt } from '../../../ui/Txt';
 import { Waiting } from '../../../ui/Waiting';
 import { BeforeAfter } from '../BeforeAfter';
-import { useAfterPaint } from '../useAfterPaint';
+import { useNightsPreview } from './useNightsPreview';
 
 /** Of a large crew, so many with the most night hours and so many with the fewest. */
 const AT_EACH_END = 3;
 
 export function NightsPreview({ record }: { record: VoyageRecord }) {
-  const { clock } = useApp().services;
   const timeZone = usePhoneZone();
-  const preview = useAfterPaint(useCallback(() => previewSharedNights(record, clock.now()), [record, clock]));
+  const preview = useNightsPreview(record);
   if (!preview) return <Waiting text={t('schedule.mend.working')} />;
   if (!preview.ok) return <Txt>{refusalText(preview.refusal, record, timeZone)}</Txt>;
 

@@ -1,30 +1,24 @@
-import { StyleSheet } from 'react-native';
-
 import { factsText } from '../../../i18n/listWords';
 import { t } from '../../../i18n/translate';
 import type { VoyageRecord } from '../../../lib/schedule/plan';
 import type { PlanWarning } from '../../../lib/schedule/warnings';
-import { corner, space } from '../../../theme/metrics';
-import { tones } from '../../../theme/palettes';
-import { Card } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
-import { Column } from '../../../ui/Layout';
 import { Sheet } from '../../../ui/Sheet';
 import { presentSheet } from '../../../ui/sheets';
-import { Txt } from '../../../ui/Txt';
+import { useIsCramped } from '../../../ui/useIsCramped';
 import { mendFor } from './mends';
+import { NightsStrip } from './NightsStrip';
+import { Strip } from './Strip';
 import { WarningBanner } from './WarningBanner';
+
+/** Working out the shared nights of a longer plan takes seconds of battery, so it waits to be asked for. */
+const MOST_DAYS_PREVIEWED = 62;
 
 /** However many warnings there are, one row names the most urgent and opens them all. */
 export function WarningStrip({ record, warnings }: { record: VoyageRecord; warnings: PlanWarning[] }) {
-  const [first, ...others] = warnings;
+  const cramped = useIsCramped();
+  const [first] = warnings;
   if (!first) return null;
-  const loud = first.code === 'alone';
-  const { ink, fill } = tones[loud ? 'danger' : 'caution'];
-  const detail = factsText(
-    mendFor(first)?.label,
-    others.length > 0 && t('schedule.mend.others', { count: others.length }),
-  );
+  const others = warnings.length > 1 && t('schedule.mend.others', { count: warnings.length - 1 });
 
   const showAll = () =>
     presentSheet((close) => (
@@ -35,28 +29,15 @@ export function WarningStrip({ record, warnings }: { record: VoyageRecord; warni
       </Sheet>
     ));
 
+  if (first.code === 'unevenNights' && !first.sharing && !cramped && record.plan.days.length <= MOST_DAYS_PREVIEWED) {
+    return <NightsStrip record={record} spreadMs={first.spreadMs} others={others} onPress={showAll} />;
+  }
   return (
-    <Card edge={ink} fill={fill} onPress={showAll} style={styles.strip} testID="warning-strip">
-      <Icon name={loud ? 'error' : 'warning'} color={ink} size={22} />
-      <Column gap="none" grow>
-        <Txt face="bar" color={ink}>
-          {t(`schedule.headline.${first.code}`)}
-        </Txt>
-        {detail ? <Txt face="barCaption">{detail}</Txt> : null}
-      </Column>
-      <Icon name="chevron-right" color={ink} />
-    </Card>
+    <Strip
+      loud={first.code === 'alone'}
+      title={t(`schedule.headline.${first.code}`)}
+      detail={factsText(mendFor(first)?.label, others)}
+      onPress={showAll}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: space.xs,
-    paddingLeft: space.md,
-    paddingRight: space.sm,
-    borderRadius: corner.control,
-  },
-});
