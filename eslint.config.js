@@ -37,6 +37,19 @@ module.exports = defineConfig([
     rules: { 'no-restricted-properties': ['error', ...missingOnHermes, ...missingIntl] },
   },
   {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Txt|Caption)$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A phone refuses text outside a text component, even a space. A browser does not.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/lib/**', 'src/store/**'],
     rules: {
       'no-restricted-syntax': [

@@ -37,7 +37,7 @@ export function Page({ title, subtitle, onBack, backLabel, actions, footer, scro
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const cramped = useIsCramped(Math.max(widthDp.cramped, title.length * LETTER_DP + 2 * TOUCH_DP));
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  useEffect(() => scroller.current?.scrollTo({ y: 0, animated: false }), [stage]);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [stage]);
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colors.page, paddingBottom: aboveTabs ? 0 : bottom }]}>
       <Row gap="none" style={[styles.column, styles.header, onBack && styles.withBack]}>

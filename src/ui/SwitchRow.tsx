@@ -21,7 +21,6 @@ export function SwitchRow({ label, hint, badge, value, onChange }: Props) {
   return (
     <Touchable role="switch" aria-checked={value} onPress={() => onChange(!value)} style={styles.target}>
       <Row gap="md">
-        {' '}
         <Column gap="none" grow>
           <Row wrap>
             <Txt face="strong">{label}</Txt>
