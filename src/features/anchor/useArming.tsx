@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import { isOutside } from '../../lib/anchor/evidence';
@@ -73,7 +74,7 @@ export function useArming() {
         yes: t('anchor.stopYes'),
         no: t('anchor.stopNo'),
       };
-      if (await askYesNo({ ...question, danger: true })) await anchor.stop();
+      if (await askYesNo({ ...question, danger: true })) await afterPaint().then(anchor.stop);
     },
   };
 }
