@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { afterPaint } from '../../src/hooks/afterPaint';
+import { DAY_MS } from '../../src/lib/time/spans';
 import { drainPromises } from '../../src/services/clock/localClock';
 import { Root } from '../../src/shell/Root';
 import { useTheme } from '../../src/theme/theme';
@@ -64,6 +65,8 @@ test('the ticking countdown redraws only itself', async () => {
   const drawn = noteTexts();
   const { clock } = (await launch()).services;
   await act(() => clock.advanceTo(DEPARTURE + 1000));
+  // The tab bar draws itself once more, on a real timer, after it has mounted.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
   drawn.length = 0;
   for (const second of [2, 3, 4]) await act(() => clock.advanceTo(DEPARTURE + second * 1000));
   expect(drawn.map(({ text }) => text)).toEqual(['2:59:58', '2:59:57', '2:59:56']);
@@ -73,4 +76,29 @@ test('in the red theme, nothing is drawn in another theme first', async () => {
   const drawn = noteTexts();
   await launch({ theme: 'red' });
   expect([...new Set(drawn.map(({ theme }) => theme))]).toEqual(['red']);
+});
+
+test('a long voyage shows its dashboard before it has been read whole, and its other tabs wait', async () => {
+  AppState.currentState = 'active';
+  const phone = await openPhone();
+  await addVoyage(phone, { me: 'Ben', endAt: DEPARTURE + 90 * DAY_MS });
+  await phone.restart();
+  const { keyValue, clock, crashes } = phone.services;
+  clock.set(DEPARTURE + 30 * DAY_MS);
+  const { get } = keyValue;
+  let release;
+  const slow = new Promise((resolve) => (release = resolve));
+  keyValue.get = (keys) => (keys.length > 50 ? slow.then(() => get(keys)) : get(keys));
+  render(<Root app={phone.app} />);
+  await act(drainPromises);
+  await act(() => clock.advanceTo(clock.now() + 1000));
+  expect(screen.getByTestId('current-watch')).toHaveTextContent(/Anna/);
+  expect(screen.queryByText('Edit voyage')).toBeNull();
+
+  await tap('Schedule');
+  expect(screen.queryAllByTestId('watch-row')).toEqual([]);
+  release();
+  await act(drainPromises);
+  expect(screen.getAllByTestId('watch-row')[0]).toHaveTextContent(/Anna/);
+  expect(crashes.reported).toEqual([]);
 });

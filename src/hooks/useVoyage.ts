@@ -5,6 +5,8 @@ import type { VoyageRecord } from '../lib/schedule/plan';
 import { useApp } from './useApp';
 
 export const VoyageScope = createContext<VoyageRecord | null>(null);
+/** True for the moment after start-up in which the voyage in scope holds only the days around now. */
+export const GlanceScope = createContext(false);
 
 /** The voyage whose tabs are open. Sheets are outside the tabs: give them the id, and use `useVoyageById`. */
 export function useVoyage(): VoyageRecord {

@@ -21,8 +21,10 @@ export function RootStack() {
   const { voyages } = useApp();
   const { name, colors } = useTheme();
   const [initialState] = useState(() => {
-    const voyageId = voyages.active()?.voyage.id;
-    return voyageId ? { routes: [{ name: 'Voyage', params: { voyageId } }] } : undefined;
+    const voyageId = voyages.list.getState().activeId;
+    return voyageId && (voyages.active() ?? voyages.glanceAt(voyageId))
+      ? { routes: [{ name: 'Voyage', params: { voyageId } }] }
+      : undefined;
   });
   const theme = useMemo(() => {
     const base = name === 'light' ? DefaultTheme : DarkTheme;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { VoyageGate } from '../features/voyages/VoyageGate';
+import { WholeVoyage } from '../features/voyages/WholeVoyage';
 import type { RouteProps, TabRoutes } from '../hooks/routes';
 import { AnchorScreen } from '../screens/AnchorScreen';
 import { CrewScreen } from '../screens/CrewScreen';
@@ -20,7 +21,9 @@ export function VoyageTabs({ route }: RouteProps<'Voyage'>) {
     <VoyageGate key={voyageId} voyageId={voyageId}>
       <Tabs.Navigator
         tabBar={(props) => <TabStrip {...props} upright={wide} />}
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenLayout={({ route: tab, children }) => (
+          <TabScene>{tab.name === 'Dashboard' ? children : <WholeVoyage>{children}</WholeVoyage>}</TabScene>
+        )}
         screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         <Tabs.Screen name="Dashboard" component={DashboardScreen} />

@@ -11,6 +11,7 @@ import { AlertBanner } from '../features/status/AlertBanner';
 import { PauseBanner } from '../features/status/AlertPause';
 import { JoinNowBanner } from '../features/transfer/JoinNowBanner';
 import { VoyagePage } from '../features/voyages/VoyagePage';
+import { WholeVoyage } from '../features/voyages/WholeVoyage';
 import { StormNotice } from '../features/weather/StormNotice';
 import { WeatherSummary } from '../features/weather/WeatherSummary';
 import { useRoutes } from '../hooks/routes';
@@ -60,7 +61,9 @@ export function DashboardScreen() {
             {status !== 'finished' && <WeatherSummary />}
             {followed && <LoggingStatus unlessAtFault />}
             {status === 'active' && <StandDownCard />}
-            <VoyageMenu />
+            <WholeVoyage>
+              <VoyageMenu />
+            </WholeVoyage>
           </>
         }
       />

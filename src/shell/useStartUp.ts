@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -16,21 +16,27 @@ export function useStartUp({ lifecycle, services }: App): boolean {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const loaded = useStore(lifecycle.state, (state) => state.loaded);
   const [overdue, setOverdue] = useState(false);
+  const ready = (fontsLoaded || !!fontError) && (loaded || overdue);
+  // Opening reads a long voyage whole and renews the alerts, so it follows the first screen, unless that is overdue.
+  const mayOpen = useDeferredValue(ready, false) || overdue;
 
   useEffect(() => {
+    if (mayOpen) return;
+    lifecycle.spawn(lifecycle.ready());
+    return services.clock.after(LONGEST_WAIT_MS, () => setOverdue(true));
+  }, [lifecycle, services, mayOpen]);
+
+  useEffect(() => {
+    if (!mayOpen) return;
     // "inactive" is a system dialog over the app, and iOS mounts the screens for a background launch too.
     function follow(status: string | null | undefined) {
       if (status === 'active') lifecycle.spawn(lifecycle.open());
-      else lifecycle.spawn(status === 'background' ? lifecycle.close() : lifecycle.ready());
+      else if (status === 'background') lifecycle.spawn(lifecycle.close());
     }
     follow(AppState.currentState);
     const subscription = AppState.addEventListener('change', follow);
-    const cancelWait = services.clock.after(LONGEST_WAIT_MS, () => setOverdue(!lifecycle.state.getState().loaded));
-    return () => {
-      subscription.remove();
-      cancelWait();
-    };
-  }, [lifecycle, services]);
+    return () => subscription.remove();
+  }, [lifecycle, mayOpen]);
 
-  return (fontsLoaded || !!fontError) && (loaded || overdue);
+  return ready;
 }

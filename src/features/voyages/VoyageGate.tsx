@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useEffect, useState, type ReactNode } fr
 
 import { useRoutes } from '../../hooks/routes';
 import { useApp } from '../../hooks/useApp';
-import { useVoyageById, VoyageScope } from '../../hooks/useVoyage';
+import { GlanceScope, useVoyageById, VoyageScope } from '../../hooks/useVoyage';
 import { t } from '../../i18n/translate';
 import { Empty } from '../../ui/Empty';
 import { Page } from '../../ui/Page';
@@ -15,11 +15,20 @@ export function VoyageGate({ voyageId, children }: { voyageId: string; children:
   const record = useVoyageById(voyageId);
   // An edit redraws every tab that has been opened. In slices, that does not hold up the answer to the tap.
   const drawn = useDeferredValue(record);
+  const [glance] = useState(() => voyages.glanceAt(voyageId));
   const [failed, setFailed] = useState(false);
   const open = useCallback(() => voyages.open(voyageId).then((opened) => setFailed(!opened)), [voyages, voyageId]);
-  useEffect(() => void open(), [open]);
+  const painted = useDeferredValue(true, false);
+  useEffect(() => void (painted && open()), [painted, open]);
 
-  if (record && drawn) return <VoyageScope value={drawn}>{children}</VoyageScope>;
+  const shown = drawn ? record && drawn : !failed && glance;
+  if (shown) {
+    return (
+      <VoyageScope value={shown}>
+        <GlanceScope value={!drawn}>{children}</GlanceScope>
+      </VoyageScope>
+    );
+  }
   const retry = { label: t('common.retry'), onPress: open };
   return (
     <Page title={t('voyage.one')} backLabel={t('voyage.all')} onBack={() => routes.popTo('Voyages')}>

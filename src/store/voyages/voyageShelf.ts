@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { slotAt } from '../../lib/schedule/lookup';
 import { planHeadSchema, planListsSchema, type VoyageRecord } from '../../lib/schedule/plan';
-import type { IsoDate } from '../../lib/time/zone';
+import { DAY_MS } from '../../lib/time/spans';
+import { utcDate, type IsoDate } from '../../lib/time/zone';
 import { crewMemberSchema, voyageSchema } from '../../lib/voyage/voyage';
 import type { Clock } from '../../services/clock/types';
 import type { Vault } from '../storage/vault';
@@ -22,6 +24,10 @@ const headFormat = {
 /** Compiled, since start-up checks every day of the active voyage. */
 const chunkFormat = { version: 1, schema: z.compile(planListsSchema) };
 
+/** A plan of more days takes long enough to read that the dashboard should not wait for it. */
+const MOST_DAYS_AT_ONCE = 40;
+const GLANCE_DAYS = { back: 2, ahead: 7 };
+
 const headKey = (id: string) => `${voyagePrefix(id)}head`;
 const chunkKey = (id: string, date: IsoDate, revision: number) => `${voyagePrefix(id)}plan/${date}.${revision}`;
 
@@ -38,10 +44,7 @@ export type ShelfReading = { record: VoyageRecord; whole: boolean } | 'damaged' 
 export function createVoyageShelf(vault: Vault, clock: Clock) {
   const stored = new Map<string, Stored>();
 
-  async function fetchVoyage(id: string): Promise<{ reading: ShelfReading; held?: Stored }> {
-    const head = await vault.read(headKey(id), headFormat);
-    if (head.state !== 'found') return { reading: head.state };
-    const { voyage, crew, plan, revision, chunks } = head.value;
+  async function fetchDays(id: string, { voyage, crew, plan, revision, chunks }: z.infer<typeof headFormat.schema>) {
     const listed = Object.entries(chunks).sort(([a], [b]) => (a < b ? -1 : 1));
     const readings = await vault.readMany(
       listed.map((day) => chunkKey(id, ...day)),
@@ -53,7 +56,23 @@ export function createVoyageShelf(vault: Vault, clock: Clock) {
     return { reading: { record, whole: found.length === listed.length }, held: { revision, days } };
   }
 
+  async function fetchVoyage(id: string): Promise<{ reading: ShelfReading; held?: Stored }> {
+    const head = await vault.read(headKey(id), headFormat);
+    return head.state === 'found' ? fetchDays(id, head.value) : { reading: head.state };
+  }
+
   return {
+    /** A long voyage with only the days around now. Undefined for a short one, or if anything is amiss. */
+    async glance(id: string): Promise<VoyageRecord | undefined> {
+      const head = (await vault.read(headKey(id), headFormat)).value;
+      if (!head || Object.keys(head.chunks).length <= MOST_DAYS_AT_ONCE) return;
+      const now = clock.now();
+      const [from, to] = [utcDate(now - GLANCE_DAYS.back * DAY_MS), utcDate(now + GLANCE_DAYS.ahead * DAY_MS)];
+      const chunks = Object.fromEntries(Object.entries(head.chunks).filter(([date]) => from <= date && date <= to));
+      const { record, whole } = (await fetchDays(id, { ...head, chunks })).reading;
+      return whole && slotAt(record.plan.slots, now) ? record : undefined;
+    },
+
     /** For a voyage that will not be changed. Nothing of it stays in memory. */
     peek: async (id: string) => (await fetchVoyage(id)).reading,
 

@@ -29,10 +29,13 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
   const state = createStore<VoyageState>(() => ({ records: {}, planning: false }));
   const listeners = createListeners<[id: string]>(crashes);
   const inTurn = createSerial();
+  let glance: VoyageRecord | undefined;
 
   const held = (id: string | null) => (id === null ? undefined : state.getState().records[id]);
-  const hold = (record: VoyageRecord) =>
+  function hold(record: VoyageRecord) {
+    if (glance?.voyage.id === record.voyage.id) glance = undefined;
     state.setState(({ records }) => ({ records: { ...records, [record.voyage.id]: record } }));
+  }
 
   /** Runs one change at a time. Listeners hear of it after its turn, so they may call back in. */
   async function change<Result>(id: string, job: () => Promise<Result>): Promise<Result> {
@@ -76,7 +79,11 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
   async function loadActive() {
     await index.load();
     const { activeId } = index.state.getState();
-    if (activeId) await inTurn(() => load(activeId));
+    if (!activeId) return;
+    await inTurn(async () => {
+      if (!held(activeId)) glance = await shelf.glance(activeId);
+      if (!glance) await load(activeId);
+    });
   }
 
   const roll = (id: string) =>
@@ -106,6 +113,9 @@ export function createVoyageStore(deps: { services: Services; vault: Vault; life
       const { known, activeId } = index.state.getState();
       return known && activeId === null ? null : held(activeId);
     },
+
+    /** The days around now of a long active voyage, until the first upkeep has read it whole. For the dashboard alone. */
+    glanceAt: (id: string) => (glance?.voyage.id === id ? glance : undefined),
 
     /** Loads a voyage and brings its schedule up to date. Undefined if it cannot be read. */
     open: roll,
