@@ -109,6 +109,15 @@ describe('with the phone locked', () => {
 });
 
 describe('when the process is killed', () => {
+  test('the blind spell is told even if a fix overtakes the opening', async () => {
+    await phone.arm();
+    await phone.lie(10, 5);
+    await phone.restart();
+    await phone.wait(50);
+    await Promise.all([phone.open(), phone.deliver([fixEast(10, second(50))])]);
+    expect(phone.watch().blind).toEqual({ from: second(5), to: second(50) });
+  });
+
   beforeEach(() => phone.arm());
 
   test('the system sounds the loss and keeps on, and the watch then says how long it was blind', async () => {

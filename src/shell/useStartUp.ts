@@ -12,19 +12,20 @@ const LONGEST_WAIT_MS = 8 * SECOND_MS;
 const fonts = { ...fontFiles, ...iconFont };
 
 /** Tells the stores when the app comes and goes. True once there is something to show, or waiting has no point. */
-export function useStartUp({ lifecycle, services }: App): boolean {
+export function useStartUp({ anchor, lifecycle, services }: App): boolean {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const loaded = useStore(lifecycle.state, (state) => state.loaded);
+  const atAnchor = useStore(anchor.state, ({ watch }) => watch !== null);
   const [overdue, setOverdue] = useState(false);
   const ready = (fontsLoaded || !!fontError) && (loaded || overdue);
-  // Opening reads a long voyage whole and renews the alerts, so it follows the first screen, unless that is overdue.
-  const mayOpen = useDeferredValue(ready, false) || overdue;
+  // Opening reads a long voyage whole and renews the alerts, so it follows the first screen. An anchor watch never waits.
+  const mayOpen = useDeferredValue(ready, false) || overdue || atAnchor;
 
   useEffect(() => {
-    if (mayOpen) return;
+    if (ready) return;
     lifecycle.spawn(lifecycle.ready());
     return services.clock.after(LONGEST_WAIT_MS, () => setOverdue(true));
-  }, [lifecycle, services, mayOpen]);
+  }, [lifecycle, services, ready]);
 
   useEffect(() => {
     if (!mayOpen) return;

@@ -90,11 +90,15 @@ export function createWatchStore(deps: Deps) {
     await trail.load(watch.id);
   }
 
-  async function resume() {
-    await restore();
+  function noteRestart() {
     const { watch } = state.getState();
     if (watch && resuming) state.setState({ watch: { ...watch, restarted: true } });
-    if (!watch && (await signals.areSet())) state.setState((now) => ({ broken: now.watch === null }));
+  }
+
+  async function resume() {
+    await restore();
+    noteRestart();
+    if (!state.getState().watch && (await signals.areSet())) state.setState((now) => ({ broken: now.watch === null }));
   }
 
   lifecycle.on('load', async () => void (await Promise.all([history.load(), restore()])));
@@ -103,6 +107,8 @@ export function createWatchStore(deps: Deps) {
   test.state.subscribe(() => lifecycle.spawn(signal()));
   tracking.onFixes('anchor', async (fixes) => {
     await restore();
+    // A fix may overtake the opening.
+    if (lifecycle.state.getState().inFront) noteRestart();
     resuming &&= fixes.length === 0;
     // The next batch must not wait behind a write or a notification that hangs. The task itself still waits for both:
     // for the notifications in the upkeep that follows, and for the writes when it flushes.
