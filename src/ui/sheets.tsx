@@ -1,4 +1,4 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, useDeferredValue, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -46,10 +46,12 @@ export function Covered({ when, children }: { when: boolean; children: ReactNode
 /** Draws sheets in the tree and not as native modals, so that the anchor alarm can always come out on top. */
 export function SheetStage({ children }: { children: ReactNode }) {
   const sheets = useOpenSheets();
+  // A browser restyles all that it covers, so that is done with the sheet and not with the scrim.
+  const covered = useDeferredValue(sheets.length > 0) && sheets.length > 0;
   const scrim = <View aria-busy style={[styles.fill, { backgroundColor: useTheme().colors.scrim }]} />;
   return (
     <View style={styles.fill}>
-      <Covered when={sheets.length > 0}>{children}</Covered>
+      <Covered when={covered}>{children}</Covered>
       {sheets.map(({ key, content, dismiss }, index) => (
         <Covered key={key} when={index < sheets.length - 1}>
           <Deferred cover={scrim}>
