@@ -11,7 +11,7 @@ import { addVoyage, DEPARTURE, openPhone } from '../support/voyages';
 test.each([
   'Anna, Ben Olsen, Søren',
   'Anna, Ben Olsen, and Søren',
-  'Anna & Ben Olsen und Søren',
+  'Anna, Ben Olsen und Søren',
   'Anna\r\nBen Olsen\r\n\r\nSøren\r\n',
   '\ufeff1. Anna\n2) Ben\u00a0 Olsen\n3. \u200eSøren',
   '• Anna\n- Ben Olsen;\tSøren,',
@@ -19,6 +19,13 @@ test.each([
 ])('the list %j holds three names', (text) => {
   expect(splitNames(text)).toEqual(['Anna', 'Ben Olsen', 'Søren']);
 });
+
+test.each(['Salt and Pepper\nTom & Co', 'Salt and Pepper, Tom & Co'])(
+  'the list %j keeps its two names whole',
+  (text) => {
+    expect(splitNames(text)).toEqual(['Salt and Pepper', 'Tom & Co']);
+  },
+);
 
 test.each([
   ['', false],

@@ -16,11 +16,13 @@ export function nameFits(name: string): boolean {
   return length >= 1 && length <= MAX_NAME_LENGTH;
 }
 
-/** The names in a typed or pasted list, split at lines, commas or "and", without its bullets, numbers or quotes. */
+/** The names in a typed or pasted list, split at lines or commas, without its bullets, numbers or quotes. */
 export function splitNames(text: string): string[] {
+  // A list on one line may end as a sentence does. Anywhere else, "and" is part of a name.
   return text
+    .trim()
+    .replace(/^(.*) (?:and|und) ([^,;\r\n]*)$/, '$1,$2')
     .split(/[\r\n\t\u2028,;，、،]/)
-    .flatMap((part) => part.split(/\s(?:and|und|&)\s/))
     .map((part) => tidyName(part).replace(/^(?:[-–—•◦▪*·☐]\s*|\d{1,2}[.)]\s+)/, ''))
     .map((name) => name.replace(/^"([^"]*)"$/, '$1'))
     .filter((name) => name !== '');
