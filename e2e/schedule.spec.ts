@@ -10,6 +10,13 @@ const rows = (page) => page.getByTestId('watch-row');
 const sheet = (page) => page.getByRole('dialog').last();
 const show = (page, name) => page.getByRole('radio', { name }).click();
 
+/** The warnings arrive after the rows and move them, which can take a row from under the click. */
+const openRow = (page, index) =>
+  expect(async () => {
+    await rows(page).nth(index).click();
+    await expect(sheet(page)).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
+
 /** Anna, Ben, Cleo and Dan on 3 h watches from 12:00, so many hours after they left. */
 async function launchLater(page, hours, voyage = {}) {
   const phone = await openPhone();
@@ -65,7 +72,7 @@ test('a swap shows its effect first, moves my alerts, and is undone', async ({ p
   await launchOnVoyage(page, { me: 'Ben' });
   const nextAlert = async () => (await pendingAlerts(page))[0]?.title;
   await openTab(page, 'Schedule');
-  await rows(page).nth(1).click();
+  await openRow(page, 1);
   await press(page, 'Swap with another watch');
   await page.getByTestId('swap-row').nth(1).click();
   await expect(sheet(page)).toContainText(/Ben\s*Takes Tue 1 Jun 18:00–21:00.*Shortest rest\s*9\sh → 6\sh/);
@@ -92,7 +99,7 @@ test('a double watch is warned of, survives regenerating, and is named when it b
 }) => {
   await launchLater(page, 1);
   await openTab(page, 'Schedule');
-  await rows(page).nth(1).click();
+  await openRow(page, 1);
   await press(page, 'Put someone else on');
   await press(page, /^Anna.*Would stand a double watch/);
   await expect(sheet(page)).toContainText('Anna stands two watches in a row: Tue 1 Jun 12:00–18:00.');
@@ -114,7 +121,7 @@ test('a galley day is traded', async ({ page }) => {
   await launchLater(page, 1);
   await openTab(page, 'Schedule');
   await expect(rows(page).nth(1)).toContainText('No galley: Ben is on deck');
-  await rows(page).first().click();
+  await openRow(page, 0);
   await press(page, 'Trade Ben’s galley day');
   await press(page, /^Wed 2 Jun/);
   await expect(sheet(page)).toContainText(/Ben\s*Takes Wed 2 Jun/);
@@ -162,10 +169,10 @@ test('short rest offers a smaller watch, and leaves the watches in view on a sma
 test('a watch says why it is mine, and one that has begun cannot be changed', async ({ page }) => {
   await launchLater(page, 13, { me: 'Ben' });
   await openTab(page, 'Schedule');
-  await rows(page).nth(1).click();
+  await openRow(page, 1);
   await expect(sheet(page)).toContainText(/Why me\?.*3\sh on deck before.*9\sh of rest\s*Longest rest/);
   await press(page, 'Close');
-  await rows(page).first().click();
+  await openRow(page, 0);
   await expect(sheet(page)).toContainText('This watch has begun');
   await expect(sheet(page).getByRole('button', { name: /Swap|someone else/ })).toHaveCount(0);
 });
