@@ -36,8 +36,10 @@ export const dismissSheets = () => useOpenSheets.getState().forEach(({ dismiss }
 
 /** Keeps what lies under an overlay from screen readers and from the Tab key. */
 export function Covered({ when, children }: { when: boolean; children: ReactNode }) {
+  // A browser restyles all that it makes inert, so that follows the overlay's first frame.
+  const inert = useDeferredValue(when) && when;
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden={when} {...(when && { inert: true })}>
+    <View style={StyleSheet.absoluteFill} aria-hidden={when} {...(inert && { inert: true })}>
       {children}
     </View>
   );
@@ -46,12 +48,10 @@ export function Covered({ when, children }: { when: boolean; children: ReactNode
 /** Draws sheets in the tree and not as native modals, so that the anchor alarm can always come out on top. */
 export function SheetStage({ children }: { children: ReactNode }) {
   const sheets = useOpenSheets();
-  // A browser restyles all that it covers, so that is done with the sheet and not with the scrim.
-  const covered = useDeferredValue(sheets.length > 0) && sheets.length > 0;
   const scrim = <View aria-busy style={[styles.fill, { backgroundColor: useTheme().colors.scrim }]} />;
   return (
     <View style={styles.fill}>
-      <Covered when={covered}>{children}</Covered>
+      <Covered when={sheets.length > 0}>{children}</Covered>
       {sheets.map(({ key, content, dismiss }, index) => (
         <Covered key={key} when={index < sheets.length - 1}>
           <Deferred cover={scrim}>
