@@ -11,7 +11,7 @@ export async function schedule(page, { newPhone, stop, tap, tab, choose, peek, c
   const warnings = page.getByTestId('warning-strip').last();
   await warnings.waitFor();
   await stop('list');
-  await warnings.click();
+  await warnings.getByRole('button').first().click();
   await inSheet('warnings');
   await close();
   await peek('regenerate', 'schedule.regenerate');

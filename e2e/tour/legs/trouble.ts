@@ -9,6 +9,7 @@ export async function trouble(page, { newPhone, stop, tap, tab, choose, close, s
   const phone = await newPhone();
   await addVoyage(phone, { crew: ['Anna', 'Ben'] });
   await launch(page, { phone });
+  await shown('settings.sitePermission');
   await tap('schedule.standDown.named', { name: 'Ben' });
   await tap('schedule.standDown.open');
   await shown('schedule.headline.alone');

@@ -12,6 +12,7 @@ import type { Page } from '../../ui/Page';
 import { Panes } from '../../ui/Panes';
 import { Section } from '../../ui/Section';
 import { usePro } from '../paywall/usePro';
+import { SitePermissionHint } from '../status/SitePermissionHint';
 import { AlarmHistory } from './AlarmHistory';
 import { Checks } from './Checks';
 import { CircleCard } from './CircleCard';
@@ -94,7 +95,9 @@ export function AnchorPage({ frame: Frame, ...rest }: Pick<PageProps, 'onBack'> 
           tone="danger"
           text={t(`anchor.refused.${trouble}`)}
           actions={[trouble !== 'noFix' && { label: t(`anchor.checks.${trouble}.mend`), onPress: () => mend(trouble) }]}
-        />
+        >
+          {trouble === 'location' && <SitePermissionHint />}
+        </Banner>
       )}
       <Panes first={picture} second={controls} />
     </Frame>

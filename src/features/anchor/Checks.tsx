@@ -5,6 +5,7 @@ import { t } from '../../i18n/translate';
 import { LOW_BATTERY_PERCENT } from '../../lib/anchor/decide';
 import { Banner } from '../../ui/Banner';
 import { Column } from '../../ui/Layout';
+import { SitePermissionHint } from '../status/SitePermissionHint';
 
 /** Each thing that could keep the alarm from waking the crew, with the button that mends it. */
 export function Checks() {
@@ -21,7 +22,9 @@ export function Checks() {
           title={t(`anchor.checks.${gap}.title`)}
           text={t(`anchor.checks.${gap}.text`, { percent: LOW_BATTERY_PERCENT })}
           actions={[gap !== 'browser' && { label: t(`anchor.checks.${gap}.mend`), onPress: () => checks.mend(gap) }]}
-        />
+        >
+          {(gap === 'location' || gap === 'notifications') && <SitePermissionHint />}
+        </Banner>
       ))}
     </Column>
   );

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
+import { SitePermissionHint } from './SitePermissionHint';
 
 /** Whatever stands between a watch alert and a sleeper, with the button that mends it. */
 export function AlertBanner() {
@@ -14,6 +15,7 @@ export function AlertBanner() {
   });
 
   if (permission && permission.notifications !== 'granted') {
+    const asks = permission.notifications === 'undetermined' || services.device.platform === 'web';
     const allow = { label: t('watch.banner.allow'), onPress: alerts.askPermission };
     return (
       <Banner
@@ -21,8 +23,10 @@ export function AlertBanner() {
         icon="notifications-off"
         title={t('watch.banner.off')}
         text={t('watch.banner.offHint')}
-        actions={[permission.notifications === 'undetermined' ? allow : open('notifications')]}
-      />
+        actions={[asks ? allow : open('notifications')]}
+      >
+        <SitePermissionHint />
+      </Banner>
     );
   }
   if (failed) {

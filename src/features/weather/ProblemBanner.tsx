@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import { Banner } from '../../ui/Banner';
+import { SitePermissionHint } from '../status/SitePermissionHint';
 import type { Weather } from './useWeather';
 
 /** Why the forecast is not being updated. */
@@ -23,6 +24,8 @@ export function ProblemBanner({ problem }: { problem: NonNullable<Weather['probl
       title={title}
       text={t(allowed ? 'weather.noFixHint' : 'weather.noAccessHint')}
       actions={[!allowed && { label: t('weather.allow'), look: 'primary', onPress: allow }]}
-    />
+    >
+      {!allowed && <SitePermissionHint />}
+    </Banner>
   );
 }

@@ -24,6 +24,7 @@ export const settingsDe: typeof settingsEn = {
     m: 'Meter',
     ft: 'Fuß',
   },
+  sitePermission: 'Wenn der Browser nicht fragt, erlaube es für diese Seite in der Adressleiste.',
   browserNote:
     'Im Browser laufen Weckrufe, Logbuch und Ankeralarm nur, solange diese Seite offen ist. Wecken bei gesperrtem Bildschirm und das Widget brauchen die Telefon-App.',
   pro: {

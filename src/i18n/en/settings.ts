@@ -22,6 +22,7 @@ export const settingsEn = {
     m: 'Metres',
     ft: 'Feet',
   },
+  sitePermission: 'If the browser does not ask, allow it for this page in the address bar.',
   browserNote:
     'In a browser, alerts, the logbook and the anchor alarm work only while this page is open. Waking you with the screen locked, and the widget, need the phone app.',
   pro: {
