@@ -1,6 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { afterPaint } from '../hooks/afterPaint';
 import type { TabRoutes } from '../hooks/routes';
 import { t } from '../i18n/translate';
 import { space } from '../theme/metrics';
@@ -22,11 +24,21 @@ export function TabStrip({ state, navigation, insets, upright }: BottomTabBarPro
   const { colors } = useTheme();
   const look = { backgroundColor: colors.card, borderColor: colors.outline, paddingBottom: insets.bottom };
   const marked = { borderColor: colors.accent, backgroundColor: colors.accentFill };
+  const [tapped, setTapped] = useState<number>();
+
+  // The tab is marked a frame before its screen is laid out.
+  async function open(index: number, name: keyof TabRoutes) {
+    setTapped(index);
+    await afterPaint();
+    navigation.navigate(name);
+    setTapped(undefined);
+  }
+
   return (
     <View role="tablist" style={[upright ? styles.rail : styles.bar, look]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
-        const chosen = index === state.index;
+        const chosen = index === (tapped ?? state.index);
         const ink = chosen ? 'accent' : 'quiet';
         return (
           <Touchable
@@ -34,7 +46,7 @@ export function TabStrip({ state, navigation, insets, upright }: BottomTabBarPro
             role="tab"
             aria-selected={chosen}
             aria-label={t(`voyage.tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => open(index, name)}
             style={[styles.tab, upright ? styles.railTab : styles.barTab, chosen && marked]}
           >
             <Icon name={icons[name]} color={ink} />

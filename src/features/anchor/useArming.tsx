@@ -63,6 +63,7 @@ export function useArming() {
       setTrouble(outcome === 'dropped' ? null : outcome);
     },
     async start() {
+      await afterPaint();
       if (!(await unlock()) || !(await acceptsGaps()) || !(await acceptsCircle())) return;
       const outcome = await setup.start();
       setTrouble(outcome === 'armed' ? null : outcome);

@@ -7,13 +7,7 @@ import { fairnessTable, type Fairness } from '../schedule/fairness';
 import type { Span } from '../schedule/lookup';
 import type { VoyageRecord } from '../schedule/plan';
 import { restAdvice, type RestAdvice } from '../schedule/restAdvice';
-import { planWarnings, type PlanWarning } from '../schedule/warnings';
 import type { IsoDate } from '../time/zone';
-
-export function* findWarnings(record: VoyageRecord, now: number): Work<PlanWarning[]> {
-  yield;
-  return planWarnings(record, now);
-}
 
 /** The first piece of advice for each person. */
 function adviceFor(record: VoyageRecord, now: number): RestAdvice[] {

@@ -14,10 +14,8 @@ type Props = { record: VoyageRecord; spreadMs: number; others: string | false; o
 export function NightsStrip({ record, spreadMs, others, onPress }: Props) {
   const change = useScheduleEdit();
   const preview = useNightsPreview(record);
-  const before = hoursText(spreadMs);
-  const gap = preview?.ok
-    ? t('schedule.mend.gapShared', { before, after: hoursText(preview.spreadMs.after) })
-    : t('schedule.mend.gap', { before });
+  const after = preview?.ok ? hoursText(preview.spreadMs.after) : '…';
+  const gap = t('schedule.mend.gap', { before: hoursText(spreadMs), after });
   const helps = !preview || (preview.ok && preview.spreadMs.after < spreadMs);
   return (
     <Strip
