@@ -18,6 +18,7 @@ export function IconButton({ icon, label, onPress, color = 'accent', disabled, b
   const { colors } = useTheme();
   return (
     <Touchable
+      holds
       aria-label={label}
       onPress={() => onPress()}
       aria-busy={busy}

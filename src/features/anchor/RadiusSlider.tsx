@@ -2,7 +2,6 @@ import Slider from '@react-native-community/slider';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import { RADIUS_M } from '../../lib/anchor/radius';
@@ -27,12 +26,6 @@ export function RadiusSlider({ radiusM, onChange }: { radiusM: number; onChange:
     if (metres !== radiusM) onChange(metres);
   }
 
-  // The figure changes a frame before everything that depends on it.
-  function step(metres: number) {
-    setSlidingM(metres);
-    void afterPaint().then(() => settle(metres));
-  }
-
   // A screen reader, or a scroll that takes the touch away, never lets go. The figure must not stay unapplied.
   const settleAtRest = useEffectEvent(settle);
   useEffect(
@@ -46,8 +39,8 @@ export function RadiusSlider({ radiusM, onChange }: { radiusM: number; onChange:
         <IconButton
           icon="remove-circle-outline"
           label={t('anchor.radius.smaller')}
-          disabled={shownM <= RADIUS_M.least}
-          onPress={() => step(shownM - RADIUS_M.step)}
+          disabled={radiusM <= RADIUS_M.least}
+          onPress={() => settle(shownM - RADIUS_M.step)}
         />
         <Column gap="none" grow>
           <Txt face="overline" color="quiet" center>
@@ -60,8 +53,8 @@ export function RadiusSlider({ radiusM, onChange }: { radiusM: number; onChange:
         <IconButton
           icon="add-circle-outline"
           label={t('anchor.radius.larger')}
-          disabled={shownM >= RADIUS_M.most}
-          onPress={() => step(shownM + RADIUS_M.step)}
+          disabled={radiusM >= RADIUS_M.most}
+          onPress={() => settle(shownM + RADIUS_M.step)}
         />
       </Row>
       <Slider

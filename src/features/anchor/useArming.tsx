@@ -56,6 +56,7 @@ export function useArming() {
       setTrouble(null);
     },
     async drop() {
+      await afterPaint();
       if (!(await unlock())) return;
       setTrouble(null);
       setDropping(true);

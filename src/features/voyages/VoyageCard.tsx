@@ -43,7 +43,7 @@ export function VoyageCard({ summary, active }: { summary: VoyageSummary; active
 
   return (
     <Card edge={active ? 'good' : 'outline'} style={styles.card}>
-      <Touchable onPress={() => routes.navigate('Voyage', { voyageId: id })} style={styles.opener}>
+      <Touchable holds onPress={() => routes.navigate('Voyage', { voyageId: id })} style={styles.opener}>
         <Row wrap style={styles.top}>
           <Txt face="heading">{name}</Txt>
           <Pill label={t(`voyage.status.${status}`)} {...pills[status]} />
