@@ -32,6 +32,7 @@ export function Choices<Value extends string | number>(props: Props<Value>) {
             key={option}
             role="radio"
             aria-checked={chosen}
+            holds={bare}
             onPress={() => onChange(option)}
             style={[styles.chip, bare && styles.shared, look]}
           >

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useVoyage } from '../../hooks/useVoyage';
@@ -23,12 +23,10 @@ const VIEWS = ['list', 'grid', 'fairness', 'history'] as const;
 /** A schedule that has watches. On a wide screen the fairness table stands beside the list and the history. */
 export function ScheduleViews() {
   const wide = useIsWide();
-  const [chosen, show] = useState<{ view: (typeof VIEWS)[number]; date: IsoDate | null }>({
+  const [{ view, date }, show] = useState<{ view: (typeof VIEWS)[number]; date: IsoDate | null }>({
     view: 'list',
     date: null,
   });
-  // Taking a view down is slow too, so the chip changes first.
-  const { view, date } = useDeferredValue(chosen);
   const openDay = useCallback((day: IsoDate) => show({ view: 'list', date: day }), []);
 
   return (
@@ -37,7 +35,7 @@ export function ScheduleViews() {
         bare
         label={t('schedule.view')}
         options={VIEWS}
-        value={chosen.view}
+        value={view}
         nameOf={(name) => t(`schedule.views.${name}`)}
         onChange={(name) => show({ view: name, date: null })}
       />
