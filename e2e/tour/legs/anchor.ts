@@ -50,6 +50,14 @@ export async function anchor(page, { newPhone, stop, tap, tab, peek, close, show
   await tap('anchor.stop');
   await inSheet('stop');
   await close();
+  await page.evaluate(() => {
+    navigator.getBattery = async () => ({ level: 0.09, charging: false });
+  });
+  await page.clock.fastForward(65_000);
+  await shown('anchor.alarm.dismiss');
+  await stop('battery');
+  await tap('anchor.alarm.dismiss');
+  await page.evaluate(() => delete navigator.getBattery);
 
   await lie(0, 900);
   await page.clock.fastForward(125_000);

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '../../hooks/useApp';
@@ -30,11 +30,18 @@ export function RouteMap({ voyageId, selectedId, onSelect, onShowInList }: Props
   const overlay = useMemo(() => ({ ...drawing, selectedId, boat }), [drawing, selectedId, boat]);
 
   if (drawing === undefined) return <Waiting />;
-  if (drawing === null) return <LogUnreadable onRetry={retry} />;
-  const { lines, markers } = drawing;
-  if (!boat && lines.length === 0 && markers.length === 0) {
-    return <Empty icon="map" title={t('logbook.empty.mapTitle')} text={t('logbook.empty.mapText')} />;
+  if (!drawing || (!boat && drawing.lines.length === 0 && drawing.markers.length === 0)) {
+    return (
+      <ScrollView tabIndex={0}>
+        {drawing ? (
+          <Empty icon="map" title={t('logbook.empty.mapTitle')} text={t('logbook.empty.mapText')} />
+        ) : (
+          <LogUnreadable onRetry={retry} />
+        )}
+      </ScrollView>
+    );
   }
+  const { markers } = drawing;
 
   // With nothing chosen the card shows the newest entry, and the map stays on the whole route.
   const chosen = markers.findIndex(({ id }) => id === selectedId);
