@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { afterPaint } from '../../src/hooks/afterPaint';
 import { DAY_MS } from '../../src/lib/time/spans';
 import { drainPromises } from '../../src/services/clock/localClock';
 import { Root } from '../../src/shell/Root';
 import { useTheme } from '../../src/theme/theme';
+import { afterPaint } from '../../src/ui/afterPaint';
 import * as texts from '../../src/ui/Txt';
 import { addVoyage, DEPARTURE, openPhone } from '../support/voyages';
 

@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { afterPaint } from '../hooks/afterPaint';
 import type { TabRoutes } from '../hooks/routes';
 import { t } from '../i18n/translate';
 import { space } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { afterPaint } from '../ui/afterPaint';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Txt } from '../ui/Txt';

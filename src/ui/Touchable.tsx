@@ -8,8 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { afterPaint } from '../hooks/afterPaint';
 import { PRESSED_OPACITY, TOUCH_DP } from '../theme/metrics';
+import { afterPaint } from './afterPaint';
 
 type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import { isOutside } from '../../lib/anchor/evidence';
 import { radiusAround } from '../../lib/anchor/radius';
 import { metresBetween } from '../../lib/geo/position';
+import { afterPaint } from '../../ui/afterPaint';
 import { ask, askYesNo } from '../../ui/ask';
 import { presentSheet } from '../../ui/sheets';
 import { usePro } from '../paywall/usePro';

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n/translate';
 import type { NamedMember } from '../../lib/voyage/names';
 import type { MemberDetails, Voyage } from '../../lib/voyage/voyage';
 import { space } from '../../theme/metrics';
 import { useTextScale } from '../../theme/textMetrics';
+import { afterPaint } from '../../ui/afterPaint';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Layout';
 import { presentSheet } from '../../ui/sheets';

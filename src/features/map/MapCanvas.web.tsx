@@ -4,9 +4,9 @@ import { Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import coast from '../../../assets/map/coast.pmtiles';
-import { afterPaint } from '../../hooks/afterPaint';
 import { lonLat } from '../../lib/geo/position';
 import { MAX_ZOOM, wrapLon } from '../../lib/map/view';
+import { afterPaint } from '../../ui/afterPaint';
 import type { CanvasProps } from './canvasProps';
 import { baseStyle, overlayLayers, SOURCE_TOLERANCE, SOURCES } from './mapStyle';
 

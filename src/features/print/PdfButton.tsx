@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { useVoyage } from '../../hooks/useVoyage';
 import { posterOf } from '../../i18n/printWords';
 import { t } from '../../i18n/translate';
 import { posterHtml } from '../../lib/print/posterHtml';
 import { fileName } from '../../lib/transfer/fileName';
+import { afterPaint } from '../../ui/afterPaint';
 import { IconButton } from '../../ui/IconButton';
 import { usePro } from '../paywall/usePro';
 

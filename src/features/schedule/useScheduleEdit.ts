@@ -1,9 +1,9 @@
-import { afterPaint } from '../../hooks/afterPaint';
 import { useApp } from '../../hooks/useApp';
 import { usePhoneZone } from '../../hooks/usePhoneZone';
 import { movedText, refusalText, warningText } from '../../i18n/scheduleWords';
 import type { Edit } from '../../lib/schedule/edit';
 import type { VoyageRecord } from '../../lib/schedule/plan';
+import { afterPaint } from '../../ui/afterPaint';
 
 const MOST_LOST_NAMED = 2;
 
