@@ -7,6 +7,7 @@ import { AppScope } from '../../src/hooks/useApp';
 import { createLocalPhone } from '../../src/store/localPhone';
 import { palettes } from '../../src/theme/palettes';
 import { ThemeScope } from '../../src/theme/theme';
+import { afterPaint } from '../../src/ui/afterPaint';
 
 const mockDownload = jest.fn();
 jest.mock('../../assets/map/coast.pmtiles', () => 1);
@@ -115,6 +116,7 @@ test('a map that the user moved stays put for a new fix, moves for a selection, 
   update({ overlay: { ...ROUTE, selectedId: 'entry 1' } });
   expect(setStop.mock.lastCall[1]).toMatchObject({ center: [-179.9, -17], zoom: 12 });
   fireEvent.press(screen.getByLabelText('Show all'));
+  await act(afterPaint);
   expect(setStop.mock.lastCall[1]).toEqual(fitted);
 });
 
