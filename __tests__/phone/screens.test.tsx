@@ -50,10 +50,10 @@ test('the whole app opens on the dashboard, and its tabs and settings draw', asy
   expect(screen.getAllByTestId('watch-row')[0]).toHaveTextContent(/Anna/);
   await tap('Crew');
   await tap('That’s Me: Cleo');
-  // The tabs that were left are frozen by now, which must not hold up the deferred record.
   expect(screen.getByLabelText('That’s Me: Ben')).not.toBeChecked();
   await tap('Logbook');
   await tap('Anchor');
+  // With four tabs hidden, drawing must still come to an end.
   await tap('Watch');
   expect(screen.getByTestId('countdown')).toHaveTextContent(/6:00:00/);
   await tap('Settings');

@@ -24,7 +24,8 @@ export function VoyageTabs({ route }: RouteProps<'Voyage'>) {
         screenLayout={({ route: tab, children }) => (
           <TabScene>{tab.name === 'Dashboard' ? children : <WholeVoyage>{children}</WholeVoyage>}</TabScene>
         )}
-        screenOptions={{ headerShown: false, freezeOnBlur: true, tabBarPosition: wide ? 'left' : 'bottom' }}
+        // No freezeOnBlur: it suspends hidden tabs for good, and React 19.3 can retry four of them without end.
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       >
         <Tabs.Screen name="Dashboard" component={DashboardScreen} />
         <Tabs.Screen name="Schedule" component={ScheduleScreen} />
