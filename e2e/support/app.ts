@@ -51,7 +51,12 @@ export const press = (page, name) =>
     .last()
     .click();
 
-export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+/** A tab is marked a frame before its screen replaces the last one, which may have buttons of the same name. */
+export async function openTab(page, name) {
+  const tab = page.getByRole('tab', { name, exact: true });
+  await tab.click();
+  await expect(tab).toHaveAttribute('aria-busy', 'false');
+}
 
 export const pendingAlerts = (page) =>
   page.evaluate(() => JSON.parse(sessionStorage.getItem('crew-watch/pending-notifications') ?? '[]'));

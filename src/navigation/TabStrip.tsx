@@ -45,6 +45,7 @@ export function TabStrip({ state, navigation, insets, upright }: BottomTabBarPro
             key={route.key}
             role="tab"
             aria-selected={chosen}
+            aria-busy={index === tapped}
             aria-label={t(`voyage.tabs.${name}`)}
             onPress={() => open(index, name)}
             style={[styles.tab, upright ? styles.railTab : styles.barTab, chosen && marked]}
