@@ -171,6 +171,21 @@ test('a damaged list is rebuilt from the voyages', async () => {
   expect(phone.app.voyages.active().voyage.id).toBe(id);
 });
 
+test('a list that could not be read at first is read again, and its notice goes', async () => {
+  const { phone, id, store } = await atSea();
+  const stored = phone.app.voyages.list.getState();
+  store.intercept = (operation, key) => operation === 'get' && key === 'voyages' && refuse();
+  await reopen(phone);
+  await phone.app.lifecycle.upkeep();
+  expect(phone.app.voyages.active().voyage.id).toBe(id);
+  expect(trouble(phone).unreadable).toEqual(['voyages']);
+
+  store.intercept = () => undefined;
+  await phone.app.lifecycle.upkeep();
+  expect(trouble(phone)).toEqual({ unsaved: [], unreadable: [], setAside: [] });
+  expect(phone.app.voyages.list.getState()).toEqual(stored);
+});
+
 test('a voyage with a damaged head does not open, and the others do', async () => {
   const { phone, id, draftId, store } = await atSea();
   store.data.set(`voyage/${id}/head`, '{}');

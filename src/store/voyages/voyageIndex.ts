@@ -24,6 +24,8 @@ const EMPTY: Index = { summaries: [], activeId: null, deleting: [] };
 export function createVoyageIndex(vault: Vault, shelf: VoyageShelf) {
   /** Until `known`, an empty list does not mean that there are no voyages. */
   const state = createStore(() => ({ ...EMPTY, known: false }));
+  /** A list rebuilt because the stored one could not be read. Until it is changed, each load tries that one again. */
+  let standIn: Index | undefined;
 
   function change(apply: (index: Index) => Partial<Index>): Promise<boolean> {
     state.setState(apply);
@@ -52,11 +54,14 @@ export function createVoyageIndex(vault: Vault, shelf: VoyageShelf) {
     state,
 
     async load() {
-      if (state.getState().known) return;
+      const before = state.getState();
+      if (before.known && before !== standIn) return;
       const reading = await vault.read(KEY, format);
+      if (before.known && (reading.state === 'unreadable' || state.getState() !== before)) return;
       const index = reading.state === 'missing' ? EMPTY : (reading.value ?? (await rebuild()));
       if (!index) return;
       state.setState({ ...index, known: true });
+      if (reading.state === 'unreadable') standIn = state.getState();
       if (reading.state === 'damaged') await change(() => ({}));
       for (const id of index.deleting) await finishDeleting(id);
     },
