@@ -47,6 +47,10 @@ export async function anchor(page, { newPhone, stop, tap, tab, peek, close, show
   await tap('anchor.outside.widen', { radius: '85\u00a0m' });
   await shown('anchor.stop');
   await stop('holding');
+  await page.getByRole('slider').click({ position: { x: 8, y: 20 } });
+  await shown('anchor.move.outside');
+  await stop('shuts-out');
+  await close();
   await tap('anchor.stop');
   await inSheet('stop');
   await close();

@@ -6,7 +6,7 @@ import { CREW } from '../steps';
 /** The logbook, then the settings and the backups. */
 export async function logbook(page, { newPhone, stop, tap, tab, flip, type, peek, close, shown, inSheet }) {
   const phone = await newPhone();
-  const id = await addVoyage(phone, { crew: CREW, watchSize: 2 });
+  const id = await addVoyage(phone, { crew: CREW, watchSize: 2, me: 'Ben' });
   const fixes = sail([
     [40, 6, 200],
     [10, 5, 220],
@@ -55,6 +55,11 @@ export async function logbook(page, { newPhone, stop, tap, tab, flip, type, peek
   await tap('backup.restore.action');
   await shown('transfer.twin.keepBoth');
   await stop('twin');
+  await tap('transfer.twin.replace');
+  await shown('transfer.noneMoved');
+  await stop('replaced');
+  await close();
+  await tap('backup.restore.action');
   await tap('transfer.twin.keepBoth');
   await shown('transfer.who.title');
   await stop('who');
