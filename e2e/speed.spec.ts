@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { sailedLog } from '../__tests__/support/cargo';
 import { addVoyage, DEPARTURE, openPhone } from '../__tests__/support/voyages';
 import { HOUR_MS } from '../src/lib/time/spans';
-import { launch, launchOnVoyage, openTab, test } from './support/app';
+import { launch, launchOnVoyage, openTab, press, test } from './support/app';
 
 test('the map’s code and tiles are fetched only when a map is shown', async ({ page }) => {
   const phone = await openPhone();
@@ -33,4 +33,14 @@ test('a toggle that answered at once goes back when its change is refused', asyn
   await expect(page.getByText('That would leave nobody to keep watch')).toBeVisible();
   await expect(toggle('Watch: Ben')).toBeChecked();
   await expect(toggle('Watch: Anna')).not.toBeChecked();
+});
+
+test('a sheet leaves no caret in the page under it, which would slow each frame', async ({ page }) => {
+  await launchOnVoyage(page);
+  const selection = () => page.evaluate(() => getSelection().type);
+  await page.getByRole('heading', { level: 1 }).click();
+  expect(await selection()).toBe('Caret');
+  await press(page, /^Stand down/);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  expect(await selection()).toBe('None');
 });

@@ -1,9 +1,10 @@
 import { createContext, useDeferredValue, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import { useTheme } from '../theme/theme';
 import { Deferred } from './Deferred';
+import { endTyping } from './endTyping';
 
 type OpenSheet = { key: number; content: ReactNode; dismiss: () => void };
 
@@ -20,7 +21,7 @@ export const DismissScope = createContext<() => void>(() => undefined);
 export function presentSheet<Answer = void>(
   render: (close: (answer?: Answer) => void) => ReactNode,
 ): Promise<Answer | undefined> {
-  Keyboard.dismiss();
+  endTyping();
   return new Promise((resolve) => {
     const key = ++lastKey;
     const close = (answer?: Answer) => {
