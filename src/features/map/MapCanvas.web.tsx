@@ -1,40 +1,54 @@
+import { featureCollection } from '@turf/helpers';
 import { Asset } from 'expo-asset';
-import { addProtocol, Map as WebMap, type LngLat, type MapLibreEvent, type StyleSpecification } from 'maplibre-gl';
+import type { FeatureCollection } from 'geojson';
+import {
+  addProtocol,
+  Map as WebMap,
+  type GeoJSONSource,
+  type LngLat,
+  type MapLibreEvent,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import coast from '../../../assets/map/coast.pmtiles';
 import { lonLat } from '../../lib/geo/position';
 import { MAX_ZOOM, wrapLon } from '../../lib/map/view';
+import type { Palette } from '../../theme/palettes';
 import { afterPaint } from '../../ui/afterPaint';
 import type { CanvasProps } from './canvasProps';
-import { baseStyle, overlayLayers, SOURCE_TOLERANCE, SOURCES } from './mapStyle';
+import { baseStyle, overlayLayers, SOURCE_TOLERANCE, SOURCES, type SourceName } from './mapStyle';
 
 const GESTURES = ['dragPan', 'scrollZoom', 'touchZoomRotate', 'doubleClickZoom', 'keyboard'] as const;
 
 const toPosition = ({ lat, lng }: LngLat) => ({ lat, lon: wrapLon(lng) });
 
+function fill(map: WebMap | undefined, name: SourceName, data: FeatureCollection) {
+  void map?.getSource<GeoJSONSource>(name)?.setData(data);
+}
+
+/** MapLibre copies and checks all that a style holds, so the shapes are filled in afterwards. */
+function emptyStyle(colors: Palette): StyleSpecification {
+  const base = baseStyle(colors, new URL(Asset.fromModule(coast).uri, location.href).href);
+  const empty = { type: 'geojson', data: featureCollection([]), tolerance: SOURCE_TOLERANCE } as const;
+  const sources = Object.fromEntries(SOURCES.map((name) => [name, empty]));
+  return { ...base, sources: { ...base.sources, ...sources }, layers: [...base.layers, ...overlayLayers(colors)] };
+}
+
 export function MapCanvas(props: CanvasProps) {
-  const { label, colors, shapes, view, viewIsUsers, locked } = props;
+  const { label, shapes, view, viewIsUsers, locked } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap>();
 
-  const style = useMemo((): StyleSpecification => {
-    const base = baseStyle(colors, new URL(Asset.fromModule(coast).uri, location.href).href);
-    const sources = Object.fromEntries(
-      SOURCES.map((name) => [name, { type: 'geojson', data: shapes[name], tolerance: SOURCE_TOLERANCE } as const]),
-    );
-    return { ...base, sources: { ...base.sources, ...sources }, layers: [...base.layers, ...overlayLayers(colors)] };
-  }, [colors, shapes]);
-
-  const latest = useEffectEvent(() => ({ ...props, style }));
+  const latest = useEffectEvent(() => props);
 
   useEffect(() => {
     // A protocol remembers a failed read, so each map gets a fresh one.
     addProtocol('pmtiles', new Protocol().tile);
     const created = new WebMap({
       container: container.current!,
-      style: latest().style,
+      style: emptyStyle(latest().colors),
       center: lonLat(latest().view.centre),
       zoom: latest().view.zoom,
       maxZoom: MAX_ZOOM,
@@ -64,8 +78,9 @@ export function MapCanvas(props: CanvasProps) {
     return () => void afterPaint().then(() => created.remove());
   }, []);
 
-  // MapLibre works out what changed.
-  useEffect(() => void map?.setStyle(style), [map, style]);
+  useEffect(() => fill(map, 'lines', shapes.lines), [map, shapes.lines]);
+  useEffect(() => fill(map, 'markers', shapes.markers), [map, shapes.markers]);
+  useEffect(() => fill(map, 'live', shapes.live), [map, shapes.live]);
 
   useEffect(() => {
     if (!viewIsUsers) map?.jumpTo({ center: lonLat(view.centre), zoom: view.zoom });

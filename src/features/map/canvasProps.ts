@@ -8,6 +8,7 @@ import type { SourceName } from './mapStyle';
 /** What both MapLibre libraries are asked to do. Everything else is worked out before, the same for both. */
 export type CanvasProps = {
   label: string;
+  /** They stay the same for as long as the canvas lives. */
   colors: Palette;
   shapes: Record<SourceName, FeatureCollection>;
   view: MapView;
