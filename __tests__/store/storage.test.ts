@@ -186,6 +186,33 @@ test('a list that could not be read at first is read again, and its notice goes'
   expect(phone.app.voyages.list.getState()).toEqual(stored);
 });
 
+test('alerts go back to the followed voyage when the list can be read again, also on a locked phone', async () => {
+  const phone = await openPhone();
+  const { keyValue, notifier, clock } = phone.services;
+  const id = await addVoyage(phone, { me: 'Ben' });
+  const ours = await notifier.pending();
+  // A newer voyage from a file, under way but not joined, is the one that a rebuilt list takes for active.
+  const record = recordOf(phone, id);
+  const [anna] = record.crew;
+  const voyage = {
+    ...record.voyage,
+    id: phone.services.device.newId(),
+    meMemberId: anna.id,
+    updatedAt: clock.now() + 1,
+  };
+  await phone.app.voyages.put({ ...record, voyage });
+  keyValue.intercept = (operation, key) => operation === 'get' && key === 'voyages' && refuse();
+  await reopen(phone);
+  await phone.app.voyages.open(id);
+  expect(await notifier.pending()).not.toEqual(ours);
+
+  await phone.lock();
+  keyValue.intercept = () => undefined;
+  await phone.app.lifecycle.upkeep();
+  expect(phone.app.voyages.active().voyage.id).toBe(id);
+  expect(await notifier.pending()).toEqual(ours);
+});
+
 test('a voyage with a damaged head does not open, and the others do', async () => {
   const { phone, id, draftId, store } = await atSea();
   store.data.set(`voyage/${id}/head`, '{}');

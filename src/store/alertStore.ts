@@ -4,6 +4,7 @@ import { alertText } from '../i18n/alertWords';
 import { t } from '../i18n/translate';
 import { ALERT_PREFIX, wantedAlerts } from '../lib/alerts/wantedAlerts';
 import { createSerial } from '../lib/async/serial';
+import type { VoyageRecord } from '../lib/schedule/plan';
 import { MINUTE_MS, SECOND_MS } from '../lib/time/spans';
 import type { NotifierPermission } from '../services/notifications/types';
 import type { Core } from './core';
@@ -16,8 +17,8 @@ type AlertState = { permission: NotifierPermission | null; failed: boolean };
 export function createAlertStore({ services: { clock, crashes, notifier }, lifecycle, settings, voyages }: Core) {
   const state = createStore<AlertState>(() => ({ permission: null, failed: false }));
   const inTurn = createSerial();
-  /** Between these moments nothing needs topping up. */
-  let settled = { from: 0, until: 0 };
+  /** For this voyage and between these moments, nothing needs topping up. */
+  let settled: { record: VoyageRecord | null; from: number; until: number } | undefined;
   // Android goes on listing alerts whose alarms a force-stop or a revoked permission has wiped.
   let distrustPending = false;
 
@@ -45,18 +46,21 @@ export function createAlertStore({ services: { clock, crashes, notifier }, lifec
     }
     if (failure) throw failure;
     distrustPending = false;
-    settled = { from: now, until: wanted[0]?.at ?? Infinity };
+    settled = { record, from: now, until: wanted[0]?.at ?? Infinity };
   }
 
   const sync = () =>
     inTurn(async () => {
-      settled = { from: 0, until: 0 };
+      settled = undefined;
       const failed = await makePendingMatch().then(
         () => false,
         (error: unknown) => (crashes.report(error), true),
       );
       if (failed !== state.getState().failed) state.setState({ failed });
     });
+
+  const isSettled = (now: number) =>
+    settled && settled.record === voyages.active() && now >= settled.from && now < settled.until;
 
   async function adopt(permission: NotifierPermission) {
     const before = state.getState().permission;
@@ -76,7 +80,7 @@ export function createAlertStore({ services: { clock, crashes, notifier }, lifec
   });
   lifecycle.state.subscribe((now, before) => now.timeZone !== before.timeZone && void sync());
   lifecycle.on('open', async () => adopt(await notifier.permission()));
-  lifecycle.on('upkeep', () => (clock.now() < settled.from || clock.now() >= settled.until) && sync());
+  lifecycle.on('upkeep', () => isSettled(clock.now()) || sync());
 
   return {
     state,
