@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useApp } from '../../hooks/useApp';
@@ -7,6 +7,7 @@ import { t } from '../../i18n/translate';
 import { radiusAround } from '../../lib/anchor/radius';
 import { space, widthDp } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { endTyping } from '../../ui/endTyping';
 import { Icon } from '../../ui/Icon';
 import { Column } from '../../ui/Layout';
 import { Txt } from '../../ui/Txt';
@@ -27,7 +28,7 @@ export function AlarmScreen({ cause }: { cause: Cause }) {
   // When one alarm follows another, a double tap must not silence both.
   const [seen, setSeen] = useState(cause);
   useEffect(() => services.clock.after(DOUBLE_TAP_MS, () => setSeen(cause)), [cause, services]);
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => endTyping(), []);
   // The back key must not silence the alarm, nor act on the screen beneath it.
   useBackKey(() => setStopping(false));
 
